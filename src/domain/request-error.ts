@@ -1,0 +1,36 @@
+/** Failures that an adapter classifies from a response or from the transport. */
+export type ProviderErrorKind =
+  | 'key_rejected'
+  | 'rate_limited'
+  | 'quota_exhausted'
+  | 'model_not_found'
+  | 'overloaded'
+  | 'bad_request'
+  | 'provider_error'
+  | 'network'
+
+/** Failures that the device detects during a request. */
+type DeviceErrorKind =
+  'timeout' | 'interrupted' | 'answer_too_long' | 'keychain_unavailable' | 'storage_failed'
+
+/** Reasons for which a request is not sent at all. */
+type SkipReason =
+  | 'provider_disabled'
+  | 'provider_not_configured'
+  | 'images_unsupported'
+  | 'document_unsupported'
+  | 'request_too_large'
+
+export type RequestErrorKind = ProviderErrorKind | DeviceErrorKind | SkipReason
+
+/** A classified request failure. `message` is the detail for users and never contains an API key. */
+export class RequestError extends Error {
+  constructor(
+    readonly kind: RequestErrorKind,
+    message = '',
+    readonly retryAfterSeconds: number | null = null,
+  ) {
+    super(message)
+    this.name = 'RequestError'
+  }
+}

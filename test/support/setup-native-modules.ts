@@ -1,0 +1,7 @@
+// Installs the Jest implementations that the native libraries publish for themselves.
+import 'react-native-gesture-handler/jestSetup'
+
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'))
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+)
