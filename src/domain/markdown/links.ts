@@ -1,0 +1,3 @@
+export function isOpenableUrl(href: string): boolean {
+  return /^(?:https?:\/\/|mailto:)/i.test(href)
+}
