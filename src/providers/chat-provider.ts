@@ -57,7 +57,8 @@ export interface ChatProvider {
   listModels(signal: AbortSignal): Promise<ModelInfo[]>
   /**
    * Yields one batch for each received network chunk. A batch is empty if the chunk held no
-   * content, such as a keep-alive. Iteration completes only after a `finish` event.
+   * content, such as a keep-alive. Iteration completes only after a `finish` event. The call
+   * itself throws `document_unsupported` for a PDF that the provider cannot take.
    */
   stream(request: ChatRequest): AsyncIterable<StreamEvent[]>
   /** Serves a model with `isImageOnly`: resolves to its `image`, `usage` and `finish` events. */

@@ -37,11 +37,14 @@ const usageSchema = z.object({
   ),
 })
 
-const chunkSchema = z.object({
-  candidates: z.array(candidateSchema).nullish(),
-  promptFeedback: z.object({ blockReason: z.string().nullish() }).nullish(),
-  usageMetadata: allowInvalid(usageSchema),
-})
+/** Compiled because it runs once a delta. */
+const chunkSchema = z.compile(
+  z.object({
+    candidates: z.array(candidateSchema).nullish(),
+    promptFeedback: z.object({ blockReason: z.string().nullish() }).nullish(),
+    usageMetadata: allowInvalid(usageSchema),
+  }),
+)
 
 function mapFinishReason(reason: string): FinishReason {
   if (reason === 'MAX_TOKENS' || reason === 'CONTINUATION') return 'length'

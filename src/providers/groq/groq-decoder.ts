@@ -20,11 +20,14 @@ const usageSchema = z.object({
   completion_tokens_details: allowInvalid(z.object({ reasoning_tokens: tokenCountSchema })),
 })
 
-const chunkSchema = z.object({
-  choices: z.array(choiceSchema).nullish(),
-  usage: allowInvalid(usageSchema),
-  x_groq: z.object({ usage: allowInvalid(usageSchema), error: z.unknown().optional() }).nullish(),
-})
+/** Compiled because it runs once a delta. */
+const chunkSchema = z.compile(
+  z.object({
+    choices: z.array(choiceSchema).nullish(),
+    usage: allowInvalid(usageSchema),
+    x_groq: z.object({ usage: allowInvalid(usageSchema), error: z.unknown().optional() }).nullish(),
+  }),
+)
 
 function mapFinishReason(reason: string): FinishReason {
   if (reason === 'length') return 'length'
