@@ -30,7 +30,6 @@ const TOKEN_COLORS: Record<CodeTokenKind, ColorName> = {
   keyword: 'info',
   string: 'success',
   number: 'warning',
-  function: 'primary',
   comment: 'secondary',
   deleted: 'danger',
 }
@@ -60,21 +59,22 @@ const Line = memo(function Line(props: LineProps): ReactNode {
   const { colors } = use(MarkdownContext).theme
   const tokens = props.tokens ?? highlight?.(text, language)?.[0] ?? [{ text, kind: null }]
 
-  const children: ReactNode[] = [props.isFirstInGroup ? null : '\n', text === '' ? ' ' : null]
+  const children: ReactNode[] = props.isFirstInGroup ? [] : ['\n']
+  if (text === '') children.push(' ')
   let offset = 0
   for (const token of tokens) {
-    const colorName = token.kind ? TOKEN_COLORS[token.kind] : 'primary'
     const range = passageRange && {
       start: passageRange.start - offset,
       end: passageRange.end - offset,
     }
+    const color = colors[token.kind ? TOKEN_COLORS[token.kind] : 'primary']
     children.push(
-      colorName === 'primary' && !range ? (
-        token.text
-      ) : (
-        <Text key={offset} style={{ color: colors[colorName] }}>
+      token.kind || range ? (
+        <Text key={offset} style={{ color }}>
           {renderHighlightedText(token.text, range, colors.highlight)}
         </Text>
+      ) : (
+        token.text
       ),
     )
     offset += token.text.length
@@ -148,7 +148,12 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.md,
     paddingRight: MIN_TOUCH_SIZE,
   },
-  shareButton: { position: 'absolute', right: 0, top: 0 },
+  shareButton: { position: 'absolute', right: 0, top: -spacing.xs / 2 },
   content: { flexDirection: 'column', paddingBottom: spacing.md, paddingHorizontal: spacing.md },
-  lines: { ...typography.code, maxWidth: MAX_LINE_WIDTH, writingDirection: 'ltr' },
+  lines: {
+    ...typography.code,
+    fontVariant: ['no-common-ligatures', 'no-contextual'],
+    maxWidth: MAX_LINE_WIDTH,
+    writingDirection: 'ltr',
+  },
 })

@@ -14,7 +14,7 @@ import { renderHighlightedText } from './passage-highlight'
 const CODE_FONT_RATIO = typography.code.fontSize / typography.answer.fontSize
 const TALL_TEX = /\\(?:begin|dfrac|displaystyle|underbrace|overbrace)/
 /** Stands in for padding, which nested text does not have on a phone. */
-const NARROW_NO_BREAK_SPACE = '\u202f'
+const NO_BREAK_SPACE = '\u00a0'
 
 export interface TextVariant extends TextStyle {
   fontFamily: string
@@ -53,9 +53,9 @@ function renderRun(
     const fontSize = variant.fontSize * CODE_FONT_RATIO
     return (
       <Text key={key} style={[styles.codeSpan, { backgroundColor: colors.fill, fontSize }]}>
-        {NARROW_NO_BREAK_SPACE}
+        {NO_BREAK_SPACE}
         <Text style={[styles.code, decoration]}>{content}</Text>
-        {NARROW_NO_BREAK_SPACE}
+        {NO_BREAK_SPACE}
       </Text>
     )
   }
@@ -107,6 +107,8 @@ export function InlineText({
   ...props
 }: InlineTextProps): ReactElement {
   const context = use(MarkdownContext)
+  const children = inlines.map((inline, index) => renderInline(inline, index, variant, context))
+  if (hasCursor) children.push(<Cursor key="cursor" />)
   const hasTallMath = inlines.some((inline) => inline.type === 'math' && TALL_TEX.test(inline.text))
   return (
     <Text
@@ -120,15 +122,14 @@ export function InlineText({
         style,
       ]}
     >
-      {inlines.map((inline, index) => renderInline(inline, index, variant, context))}
-      {hasCursor && <Cursor />}
+      {children.length === 1 ? children[0] : children}
     </Text>
   )
 }
 
 const styles = StyleSheet.create({
   automaticLineHeight: { lineHeight: undefined },
-  code: { fontFamily: fontFamilies.mono },
+  code: { fontFamily: fontFamilies.mono, fontVariant: ['no-common-ligatures', 'no-contextual'] },
   codeSpan: { borderRadius: radius.sm },
   link: { textDecorationLine: 'underline' },
   rightToLeft: { textAlign: 'right', writingDirection: 'rtl' },

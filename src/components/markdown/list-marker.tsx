@@ -4,10 +4,11 @@ import { memo, type ReactElement, use } from 'react'
 import { StyleSheet, Text, View } from 'react-native'
 
 import { Icon } from '@/components/ui/icon'
-import { spacing, typography } from '@/theme/tokens'
+import { radius, spacing, typography } from '@/theme/tokens'
 
 import { MarkdownContext } from './markdown-context'
 
+const BULLET_SIZE = 5
 const CHECKBOX_SIZE = 16
 const MARKER_WIDTH = 22
 const DIGIT_WIDTH = 9
@@ -26,9 +27,9 @@ export const ListMarker = memo(function ListMarker(props: ListMarkerProps): Reac
   const { number, digitCount, isChecked, isNested, isRightToLeft } = props
   const { theme, fontScale } = use(MarkdownContext)
   const minWidth = (MARKER_WIDTH + (digitCount - 1) * DIGIT_WIDTH) * fontScale
+  const height = typography.answer.lineHeight * fontScale
 
   if (isChecked !== null) {
-    const height = typography.answer.lineHeight * fontScale
     return (
       <View
         accessible
@@ -45,26 +46,35 @@ export const ListMarker = memo(function ListMarker(props: ListMarkerProps): Reac
     )
   }
 
-  const color = number === null && !isNested ? theme.colors.primary : theme.colors.secondary
-  const bullet = isNested ? '–' : '•'
+  const color = isNested || number !== null ? theme.colors.secondary : theme.colors.primary
+  if (number === null) {
+    const size = BULLET_SIZE * fontScale
+    const trailingSpace = minWidth - size - spacing.xs
+    return (
+      <View
+        style={{
+          backgroundColor: isNested ? undefined : color,
+          borderColor: color,
+          borderRadius: radius.full,
+          borderWidth: 1,
+          height: size,
+          marginLeft: isRightToLeft ? trailingSpace : spacing.xs,
+          marginRight: isRightToLeft ? spacing.xs : trailingSpace,
+          marginTop: (height - size) / 2,
+          width: size,
+        }}
+      />
+    )
+  }
   return (
-    <Text
-      aria-hidden={number === null}
-      style={[
-        styles.marker,
-        number === null && styles.bullet,
-        isRightToLeft && styles.rightToLeft,
-        { color, minWidth },
-      ]}
-    >
-      {number === null ? bullet : `${number}.`}
+    <Text style={[styles.number, isRightToLeft && styles.rightToLeft, { color, minWidth }]}>
+      {`${number}.`}
     </Text>
   )
 })
 
 const styles = StyleSheet.create({
-  marker: { ...typography.answer, fontVariant: ['tabular-nums'] },
-  bullet: { paddingHorizontal: spacing.xs },
+  number: { ...typography.answer, fontVariant: ['tabular-nums'] },
   rightToLeft: { textAlign: 'right', writingDirection: 'rtl' },
   checkbox: { justifyContent: 'center' },
   checkboxRightToLeft: { alignItems: 'flex-end' },

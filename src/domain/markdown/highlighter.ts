@@ -46,7 +46,7 @@ refractor.alias({
 
 const LANGUAGES = new Set(refractor.listLanguages())
 
-export type CodeTokenKind = 'keyword' | 'string' | 'number' | 'function' | 'comment' | 'deleted'
+export type CodeTokenKind = 'keyword' | 'string' | 'number' | 'comment' | 'deleted'
 
 export interface CodeToken {
   text: string
@@ -54,10 +54,9 @@ export interface CodeToken {
 }
 
 const PRISM_CLASS_NAMES: Record<CodeTokenKind, string[]> = {
-  keyword: ['keyword', 'atrule', 'tag', 'selector', 'important', 'instruction'],
+  keyword: ['keyword', 'atrule', 'tag', 'selector', 'important', 'instruction', 'property'],
   string: ['string', 'char', 'regex', 'attr-value', 'inserted'],
   number: ['number', 'boolean', 'constant', 'symbol', 'null'],
-  function: ['function', 'class-name', 'builtin', 'property', 'attr-name'],
   comment: ['comment', 'prolog', 'doctype'],
   deleted: ['deleted'],
 }

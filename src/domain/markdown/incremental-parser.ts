@@ -17,6 +17,8 @@ interface ParserState {
   /** The only source that the next update parses again. */
   tailSource: string
   hasReferenceDefinition: boolean
+  /** The last result. */
+  blocks: Block[]
 }
 
 const INITIAL_STATE: ParserState = {
@@ -25,6 +27,7 @@ const INITIAL_STATE: ParserState = {
   openBlock: null,
   tailSource: '',
   hasReferenceDefinition: false,
+  blocks: [],
 }
 
 function appendChildren(block: Block, continuation: Block): Block {
@@ -49,11 +52,13 @@ function removeLastChildren(block: Block, count: number): Block {
   return block
 }
 
-function parseTail(
-  previous: ParserState,
-  text: string,
-  isStreaming: boolean,
-): { state: ParserState; blocks: Block[] } {
+/** Prose that waits for the next block's first line keeps its identity, which saves a render. */
+function isSameProse(block: Block, other: Block | undefined): boolean {
+  const isProse = block.type === 'paragraph' || block.type === 'heading' || block.type === 'quote'
+  return isProse && JSON.stringify(block) === JSON.stringify(other)
+}
+
+function parseTail(previous: ParserState, text: string, isStreaming: boolean): ParserState {
   const appendedText = text.slice(previous.text.length)
   const source = (previous.tailSource + appendedText).replace(TERMINATED_CARRIAGE_RETURN, '\n')
   const { tokens, hasReferenceDefinition } = isStreaming
@@ -63,8 +68,11 @@ function parseTail(
   if (previous.openBlock && tailBlocks[0]) {
     tailBlocks[0] = appendChildren(previous.openBlock, tailBlocks[0])
   }
+  const previousBlock = previous.blocks[previous.finishedBlocks.length]
+  if (previousBlock && isSameProse(previousBlock, tailBlocks[0])) tailBlocks[0] = previousBlock
 
-  const state = { ...previous, text, tailSource: source }
+  const blocks = previous.finishedBlocks.concat(tailBlocks)
+  const state = { ...previous, text, tailSource: source, blocks }
   state.hasReferenceDefinition ||= hasReferenceDefinition
   const lines = source.split('\n')
   const point = findResumePoint(tokens, lines)
@@ -76,7 +84,7 @@ function parseTail(
       interior && block ? removeLastChildren(block, interior.unfinishedChildCount) : null
     state.tailSource = (interior?.prefix ?? '') + lines.slice(lineIndex).join('\n')
   }
-  return { state, blocks: previous.finishedBlocks.concat(tailBlocks) }
+  return state
 }
 
 export type IncrementalParser = (text: string, isStreaming: boolean) => Block[]
@@ -91,10 +99,9 @@ export function createIncrementalParser(): IncrementalParser {
   return (text, isStreaming) => {
     const isAppended = text.slice(0, state.text.length) === state.text
     const previous = isAppended ? state : INITIAL_STATE
-    const result = parseTail(previous, text, isStreaming)
-    state = result.state
+    state = parseTail(previous, text, isStreaming)
     // A link reference definition can turn text anywhere in the document into a link.
     const needsFullParse = !isStreaming && state.hasReferenceDefinition && previous.text !== ''
-    return needsFullParse ? parseMarkdown(text) : result.blocks
+    return needsFullParse ? parseMarkdown(text) : state.blocks
   }
 }

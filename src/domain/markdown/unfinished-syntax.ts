@@ -11,8 +11,10 @@ const MARKER_ONLY_LINE = /^[\s\d.)>#*+\-_=|:`~$\\]*(?:\[[ xX]?\]?\s*)?$/
 const FENCE_OPENING_LINE = /^[\s\d.)>*+-]*(?:```|~~~)[^`]*$/
 const REFERENCE_DEFINITION_LINE = /^\[[^\]]+\](?::.*)?$/
 const TABLE_HEADER_WITHOUT_BODY = /(?:^|\n)\|.*(?:\n[|:\- ]*)?$/
-/** The start of an escape, `<br>` or entity, or half of a surrogate pair. */
-const PARTIAL_INLINE_MARKER = /(?:\\|<(?:br? ?\/?)?|&#?\w{1,7}|[\ud800-\udbff])$/
+/** The start of an escape, image, `<br>` or entity, or half of a surrogate pair. */
+const PARTIAL_INLINE_MARKER = /(?:\\|(?<=\s)!|<(?:br? ?\/?)?|&#?\w{1,7}|[\ud800-\udbff])$/
+/** A text whose only markers are in such spans needs no repair. */
+const CLOSED_SIMPLE_SPAN = /(\*\*?)\w[\w .,:'-]*[\w.:]\1|`[^`]+`|\[[\w .-]+\]\([\w:/.#-]+\)/g
 /** Markers with no content yet, and closing markers, which remend writes again in full. */
 const TRAILING_MARKERS = /(?:(?<![^\s(*])`{1,3}|[*_~]{1,5})$/
 /** Code spans and escapes match only so that their content is skipped. */
@@ -74,7 +76,7 @@ function maskForRemend(text: string): { maskedText: string; maskedSources: strin
 function repairInlineSource(source: string): string {
   if (source.length > MAX_REPAIR_LENGTH || source.includes(PLACEHOLDER)) return source
   const text = source.replace(TABLE_HEADER_WITHOUT_BODY, '').replace(PARTIAL_INLINE_MARKER, '')
-  if (!/[*_~`[$\\]/.test(text)) return text
+  if (!/[*_~`[$\\]/.test(text.replace(CLOSED_SIMPLE_SPAN, ''))) return text
 
   const { maskedText, maskedSources } = maskForRemend(text)
   const linkText = maskedText
