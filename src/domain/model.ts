@@ -1,5 +1,6 @@
 import type { TokenPrice } from './cost'
-import type { ProviderId } from './provider'
+import { PROVIDER_NAMES, type ProviderId } from './provider'
+import { normalizeSearchText } from './search-text'
 
 export interface ModelRef {
   providerId: ProviderId
@@ -10,7 +11,7 @@ export interface ModelRef {
 export type JsonMode = 'schema' | 'object' | 'none'
 
 /** The request parameter that makes a model stream its reasoning; its meaning is the adapter's. */
-export type ReasoningMode = 'none' | 'adaptive' | 'budget' | 'summary'
+export type ReasoningMode = 'none' | 'adaptive' | 'summary'
 
 export interface ModelInfo extends ModelRef {
   displayName: string
@@ -37,4 +38,15 @@ export function findModel(models: readonly ModelInfo[], ref: ModelRef): ModelInf
 /** Returns the display name, or the model id if `ref` is no longer in `models`. */
 export function getModelName(models: readonly ModelInfo[], ref: ModelRef): string {
   return findModel(models, ref)?.displayName ?? ref.modelId
+}
+
+/** Keeps the models whose name, id or provider name contains every word of `query`. */
+export function filterModels(models: readonly ModelInfo[], query: string): ModelInfo[] {
+  const words = normalizeSearchText(query).split(' ')
+  return models.filter(({ displayName, modelId, providerId }) => {
+    const searchText = normalizeSearchText(
+      `${displayName} ${modelId} ${PROVIDER_NAMES[providerId]}`,
+    )
+    return words.every((word) => searchText.includes(word))
+  })
 }

@@ -20,6 +20,7 @@ type SkipReason =
   | 'images_unsupported'
   | 'document_unsupported'
   | 'request_too_large'
+  | 'not_sent'
 
 export type RequestErrorKind = ProviderErrorKind | DeviceErrorKind | SkipReason
 

@@ -1,0 +1,22 @@
+const COUNT_FORMAT = new Intl.NumberFormat('en-US')
+
+export function formatCount(count: number): string {
+  return COUNT_FORMAT.format(count)
+}
+
+/** Formats a count with its noun: "1 request", "2 requests". */
+export function formatQuantity(count: number, singularNoun: string): string {
+  return `${formatCount(count)} ${singularNoun}${count === 1 ? '' : 's'}`
+}
+
+export function formatElapsedTime(durationMs: number): string {
+  const tenths = Math.round(durationMs / 100)
+  if (tenths < 600) return `${(tenths / 10).toFixed(1)} s`
+  const seconds = Math.round(durationMs / 1000)
+  return `${Math.floor(seconds / 60)} min ${seconds % 60} s`
+}
+
+/** Formats USD for one million tokens with two to four decimal places. */
+export function formatPrice(usdPerMTok: number): string {
+  return `$${usdPerMTok.toFixed(4).replace(/0{1,2}$/, '')}`
+}

@@ -1,0 +1,19 @@
+import { shareAsync } from 'expo-sharing'
+import { Share } from 'react-native'
+
+export interface SharedFile {
+  uri: string
+  mimeType: string
+}
+
+export interface ShareSheet {
+  shareText(text: string): Promise<void>
+  shareFile(file: SharedFile): Promise<void>
+}
+
+export const deviceShareSheet: ShareSheet = {
+  async shareText(text) {
+    await Share.share({ message: text })
+  },
+  shareFile: ({ uri, mimeType }) => shareAsync(uri, { mimeType }),
+}
