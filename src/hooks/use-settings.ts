@@ -1,0 +1,9 @@
+import { useStore } from 'zustand'
+
+import type { Settings } from '@/domain/settings'
+
+import { useServices } from './use-services'
+
+export function useSettings(): Settings {
+  return useStore(useServices().settings)
+}

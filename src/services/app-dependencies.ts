@@ -1,0 +1,28 @@
+import type { ProviderId } from '@/domain/provider'
+import type { AppStateMonitor } from '@/platform/app-state-monitor'
+import type { DocumentWriter } from '@/platform/document-writer'
+import type { FileStorage } from '@/platform/file-storage'
+import type { Keychain } from '@/platform/keychain'
+import type { NetworkMonitor } from '@/platform/network-monitor'
+import type { SettingsStorage } from '@/platform/settings-storage'
+import type { ShareSheet } from '@/platform/share-sheet'
+import type { SqlConnection } from '@/platform/sql-connection'
+import type { WakeLock } from '@/platform/wake-lock'
+import type { ChatProvider } from '@/providers/chat-provider'
+
+/** Everything that the app takes from outside itself. An entry point supplies it. */
+export interface AppDependencies {
+  openSqlConnection(): Promise<SqlConnection>
+  keychain: Keychain
+  settingsStorage: SettingsStorage
+  fileStorage: FileStorage
+  documentWriter: DocumentWriter
+  shareSheet: ShareSheet
+  networkMonitor: NetworkMonitor
+  appStateMonitor: AppStateMonitor
+  wakeLock: WakeLock
+  /** Returns epoch milliseconds. */
+  getTime(): number
+  createId(): string
+  createChatProvider(providerId: ProviderId, apiKey: string): ChatProvider
+}

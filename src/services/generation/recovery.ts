@@ -1,0 +1,18 @@
+import { listPendingMessages } from '@/database/message-repository'
+
+import type { Services } from '../services'
+import { saveReply } from './save-reply'
+
+/** Turns each reply that an earlier launch left pending into an error with its checkpointed text. */
+export async function recoverInterruptedReplies(services: Services): Promise<void> {
+  for (const { turn, message } of await services.database.read(listPendingMessages)) {
+    const { threadId, providerId, modelId } = message
+    const attempt = {
+      attemptId: message.attemptId ?? message.id,
+      messageId: message.id,
+      thread: { id: threadId, conversationId: turn.conversationId, providerId, modelId },
+    }
+    const result = { ...message, status: 'error' as const, errorKind: 'interrupted' as const }
+    await saveReply(services, attempt, result, message)
+  }
+}
