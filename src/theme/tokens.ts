@@ -96,4 +96,6 @@ export const radius = { sm: 6, md: 10, lg: 12, xl: 16, full: 999 } as const
 
 export const MIN_TOUCH_SIZE = 44
 export const MAX_READING_WIDTH = 672
+/** Caps text in bars that cannot scroll. Content text scales without a limit. */
+export const MAX_CHROME_FONT_SCALE = 1.4
 export const SPRING = { stiffness: 600, damping: 40, mass: 1 } as const

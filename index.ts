@@ -1,0 +1,4 @@
+import { createDeviceDependencies } from '@/device-dependencies'
+import { registerApp } from '@/register-app'
+
+registerApp(createDeviceDependencies())

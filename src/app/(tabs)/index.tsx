@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react'
+
+import { Screen } from '@/components/ui/screen'
+import { TabHeader } from '@/components/ui/tab-header'
+
+export default function ChatsRoute(): ReactElement {
+  return (
+    <Screen>
+      <TabHeader title="Chats" />
+    </Screen>
+  )
+}

@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react'
+
+import { Screen } from '@/components/ui/screen'
+import { TabHeader } from '@/components/ui/tab-header'
+
+export default function UsageRoute(): ReactElement {
+  return (
+    <Screen>
+      <TabHeader title="Usage" />
+    </Screen>
+  )
+}

@@ -1,0 +1,21 @@
+import '@expo/metro-runtime'
+
+import { registerRootComponent } from 'expo'
+import { ExpoRoot } from 'expo-router'
+import { preventAutoHideAsync } from 'expo-splash-screen'
+
+import { AppRoot } from '@/features/shell/app-root'
+import type { AppDependencies } from '@/services/app-dependencies'
+import { createServiceLoader } from '@/services/service-loader'
+
+const routes = require.context('./app')
+
+export function registerApp(dependencies: AppDependencies): void {
+  void preventAutoHideAsync()
+  const loadServices = createServiceLoader(dependencies)
+  registerRootComponent(() => (
+    <AppRoot loadServices={loadServices}>
+      <ExpoRoot context={routes} />
+    </AppRoot>
+  ))
+}
