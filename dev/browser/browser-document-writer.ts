@@ -1,0 +1,12 @@
+import type { DocumentWriter } from '@/platform/document-writer'
+
+/** The fragment carries the file name, which `browserShareSheet` reads. */
+function createFileUri(content: string, fileName: string): string {
+  return `${URL.createObjectURL(new Blob([content]))}#${encodeURIComponent(fileName)}`
+}
+
+/** A page cannot print to a file, so the PDF is delivered as the HTML that a phone would print. */
+export const browserDocumentWriter: DocumentWriter = {
+  printPdf: async (html, fileName) => createFileUri(html, `${fileName}.html`),
+  writeText: async (text, fileName) => createFileUri(text, fileName),
+}

@@ -1,0 +1,36 @@
+import { normalizeSearchText } from '@/domain/search-text'
+import type { ChatRequest, ContentPart } from '@/providers/chat-provider'
+
+import { PROMPTS, SCRIPTED_ANSWERS } from './scripted-answers'
+
+export interface ReplyScript {
+  text: string
+  reasoningText: string
+}
+
+function normalizePrompt(prompt: string): string {
+  return normalizeSearchText(prompt).replace(/[.?!\s]+$/, '')
+}
+
+function describeFiles(parts: readonly ContentPart[]): string[] {
+  return parts.flatMap((part) => {
+    if (part.type === 'image') return 'I received your image.'
+    return part.type === 'pdf' ? `I received the PDF ${part.fileName}.` : []
+  })
+}
+
+export function composeReply({ model, messages }: ChatRequest): ReplyScript {
+  const parts = messages.at(-1)?.parts ?? []
+  const promptText = parts.findLast((part) => part.type === 'text')?.text ?? ''
+  const script = SCRIPTED_ANSWERS.find(
+    ({ prompt }) => normalizePrompt(prompt) === normalizePrompt(promptText),
+  )
+  const answer = script
+    ? (script.byProvider?.[model.providerId] ?? script.answer)
+    : `This answer is scripted: a test key is in use, so nothing was sent to ${model.displayName}. ` +
+      `Add a real key in Settings for a real answer, or try “${PROMPTS.moons}”.`
+  return {
+    text: [...describeFiles(parts), answer].join('\n\n'),
+    reasoningText: model.reasoningMode === 'none' ? '' : (script?.reasoningText ?? ''),
+  }
+}

@@ -1,0 +1,35 @@
+import { type Page, test } from '@playwright/test'
+
+const VIEWPORTS = {
+  phone: { width: 390, height: 844 },
+  small: { width: 320, height: 568 },
+  tablet: { width: 1180, height: 820 },
+}
+
+/** Longer than a sheet's animation. */
+const SETTLE_MS = 600
+
+type CaptureScreen = (name: string) => Promise<void>
+
+/**
+ * Runs `scenario` at each size, light and dark. `captureScreen(name)` writes
+ * `screenshots/<size>-<scheme>/<name>.png`. Select one variant with `--grep phone-light`.
+ */
+export function defineScreenshots(
+  title: string,
+  scenario: (page: Page, captureScreen: CaptureScreen) => Promise<void>,
+) {
+  for (const [sizeName, viewport] of Object.entries(VIEWPORTS)) {
+    for (const colorScheme of ['light', 'dark'] as const) {
+      const variant = `${sizeName}-${colorScheme}`
+      test(`${title}: ${variant}`, async ({ page }) => {
+        await page.setViewportSize(viewport)
+        await page.emulateMedia({ colorScheme })
+        await scenario(page, async (name) => {
+          await page.waitForTimeout(SETTLE_MS)
+          await page.screenshot({ path: `screenshots/${variant}/${name}.png` })
+        })
+      })
+    }
+  }
+}
