@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react'
 
-import { Screen } from '@/components/ui/screen'
-import { TabHeader } from '@/components/ui/tab-header'
+import { ConversationsScreen } from '@/features/conversations/conversations-screen'
+import { OnboardingCard } from '@/features/onboarding/onboarding-card'
+import { OnboardingScreen } from '@/features/onboarding/onboarding-screen'
 
 export default function ChatsRoute(): ReactElement {
   return (
-    <Screen>
-      <TabHeader title="Chats" />
-    </Screen>
+    <ConversationsScreen
+      onboardingScreen={<OnboardingScreen />}
+      onboardingCard={<OnboardingCard />}
+    />
   )
 }

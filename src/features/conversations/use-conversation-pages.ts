@@ -1,0 +1,26 @@
+import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query'
+import { useIsFocused } from 'expo-router'
+import { useStore } from 'zustand'
+
+import type { ConversationCursor, ConversationSummary } from '@/domain/conversation-summary'
+import { useServices } from '@/hooks/use-services'
+import { loadConversationPage } from '@/services/conversation-list'
+import { queryKeys } from '@/services/query-keys'
+
+/**
+ * Under another screen, the list is not read while anything streams. It is read once when the last
+ * task ends, so that it is already current when a back gesture reveals it.
+ */
+export function useConversationPages(): UseInfiniteQueryResult<ConversationSummary[]> {
+  const services = useServices()
+  const isFocused = useIsFocused()
+  const isEnabled = useStore(services.tasks, (tasks) => isFocused || tasks.length === 0)
+  return useInfiniteQuery({
+    queryKey: [...queryKeys.conversationList, 'pages'],
+    queryFn: ({ pageParam }) => loadConversationPage(services, pageParam),
+    initialPageParam: null as ConversationCursor | null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: ({ pages }) => pages.flatMap((page) => page.conversations),
+    enabled: isEnabled,
+  })
+}
