@@ -1,23 +1,33 @@
-import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds'
-
 import { sumCostAfter } from '@/database/usage-repository'
+import { getWindowStart } from '@/domain/usage-window'
 
+import { invalidateQueries, queryKeys } from './query-keys'
 import type { Services } from './services'
-
-const BUDGET_WINDOW_MS = hoursToMilliseconds(30 * 24)
+import { updateSettings } from './settings'
 
 export interface BudgetStatus {
   budgetNanoUsd: number
   spentNanoUsd: number
+  isUsageEstimated: boolean
+}
+
+/** A null `budgetNanoUsd` removes the budget. */
+export async function saveBudget(services: Services, budgetNanoUsd: number | null): Promise<void> {
+  await updateSettings(services, { budgetNanoUsd })
+  void invalidateQueries(services, queryKeys.usage)
 }
 
 /** Resolves to the spending of the rolling 30 days, or to null if no budget is set. */
 export async function loadBudgetStatus(services: Services): Promise<BudgetStatus | null> {
   const { budgetNanoUsd } = services.settings.getState()
   if (budgetNanoUsd === null) return null
-  const startAt = services.dependencies.getTime() - BUDGET_WINDOW_MS
+  const startAt = getWindowStart('30d', services.dependencies.getTime())
   const spent = await services.database.read((session) => sumCostAfter(session, startAt))
-  return { budgetNanoUsd, spentNanoUsd: spent.costNanoUsd ?? 0 }
+  return {
+    budgetNanoUsd,
+    spentNanoUsd: spent.costNanoUsd ?? 0,
+    isUsageEstimated: spent.isUsageEstimated,
+  }
 }
 
 /** Resolves to the status if spending `estimateNanoUsd` would pass the budget, else to null. */
