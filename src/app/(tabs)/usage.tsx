@@ -1,12 +1,1 @@
-import type { ReactElement } from 'react'
-
-import { Screen } from '@/components/ui/screen'
-import { TabHeader } from '@/components/ui/tab-header'
-
-export default function UsageRoute(): ReactElement {
-  return (
-    <Screen>
-      <TabHeader title="Usage" />
-    </Screen>
-  )
-}
+export { UsageScreen as default } from '@/features/usage/usage-screen'
