@@ -23,13 +23,18 @@ async function storeTypedKey(
   }
 }
 
-/** Tests the key only if the provider is not configured yet. */
+/**
+ * Tests the key only if the provider is not configured yet. `onStored` runs once the keychain holds
+ * the key, also if the test then fails.
+ */
 export async function saveApiKey(
   services: Services,
   providerId: ProviderId,
   typedKey: string,
+  onStored?: () => void,
 ): Promise<void> {
   await storeTypedKey(services, providerId, typedKey)
+  onStored?.()
   if (!isConfigured(services, providerId)) await refreshModels(services, providerId)
 }
 
@@ -38,9 +43,13 @@ export async function testApiKey(
   services: Services,
   providerId: ProviderId,
   typedKey: string,
+  onStored?: () => void,
 ): Promise<void> {
   const hasSavedKey = getProviderSettings(services, providerId).keyStatus !== 'missing'
-  if (typedKey !== '' || !hasSavedKey) await storeTypedKey(services, providerId, typedKey)
+  if (typedKey !== '' || !hasSavedKey) {
+    await storeTypedKey(services, providerId, typedKey)
+    onStored?.()
+  }
   await refreshModels(services, providerId)
 }
 

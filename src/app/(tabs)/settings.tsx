@@ -1,12 +1,1 @@
-import type { ReactElement } from 'react'
-
-import { Screen } from '@/components/ui/screen'
-import { TabHeader } from '@/components/ui/tab-header'
-
-export default function SettingsRoute(): ReactElement {
-  return (
-    <Screen>
-      <TabHeader title="Settings" />
-    </Screen>
-  )
-}
+export { SettingsScreen as default } from '@/features/settings/settings-screen'

@@ -6,6 +6,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import { Button } from '@/components/ui/button'
 import { Screen } from '@/components/ui/screen'
 import { TabHeader } from '@/components/ui/tab-header'
+import { hasAnyKey } from '@/domain/key-status'
 import { useSettings } from '@/hooks/use-settings'
 import { radius } from '@/theme/tokens'
 
@@ -25,9 +26,8 @@ export function ConversationsScreen({
   onboardingCard,
 }: ConversationsScreenProps): ReactElement {
   const pages = useConversationPages()
-  const { providers } = useSettings()
   const [isMenuOpen, setIsMenuOpen] = useState(false)
-  const hasKey = Object.values(providers).some((provider) => provider.keyStatus !== 'missing')
+  const hasKey = hasAnyKey(useSettings())
 
   // Until the first page arrives, it is unknown which of the two headers applies.
   if (!hasKey && pages.isPending) return <Screen>{null}</Screen>
