@@ -39,7 +39,7 @@ function parseUsdAmount(typedText: string, maxUsd: number): number {
     throw createRefusal(text, 'Use only digits and a decimal point, in US dollars, such as 2.50.')
   }
   if (AMBIGUOUS_COMMA_PATTERN.test(text)) {
-    const readings = `${text.replace(',', '')} or ${Number(text.replace(',', '.'))}`
+    const readings = `${text.replace(',', '')} or ${text.replace(',', '.').replace(/0$/, '')}`
     throw createRefusal(text, `The comma in ${text} can be read two ways. Type ${readings}.`)
   }
   const decimalText = removeThousandsSeparators(text)

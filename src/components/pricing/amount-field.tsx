@@ -1,6 +1,6 @@
 import DollarSign from 'lucide-react-native/icons/dollar-sign'
 import type { ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
 
 import { AppText } from '@/components/ui/app-text'
 import { TextField } from '@/components/ui/text-field'
@@ -12,12 +12,13 @@ interface AmountFieldProps {
   label: string
   input: AmountInput
   onSubmit(): void
+  style?: StyleProp<ViewStyle>
 }
 
 /** A labelled field for US dollars, for use in a sheet. */
-export function AmountField({ label, input, onSubmit }: AmountFieldProps): ReactElement {
+export function AmountField({ label, input, onSubmit, style }: AmountFieldProps): ReactElement {
   return (
-    <View style={styles.field}>
+    <View style={[styles.field, style]}>
       <AppText aria-hidden variant="compact" font="medium">
         {label}
       </AppText>

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
 
 import { AmountField } from '@/components/pricing/amount-field'
 import { useAmountInput } from '@/components/pricing/use-amount-input'
@@ -14,6 +15,7 @@ import type { ModelInfo } from '@/domain/model'
 import { parsePrice } from '@/domain/usd-amount'
 import { useServices } from '@/hooks/use-services'
 import { resetUserPrice, saveUserPrice } from '@/services/pricing/user-prices'
+import { spacing } from '@/theme/tokens'
 
 export interface PricedModel {
   model: ModelInfo
@@ -43,10 +45,22 @@ function PriceForm({ model, price }: PricedModel): ReactElement {
   return (
     <>
       <AppText variant="compact" color="secondary">
-        Applies to new answers, with no separate rate for cached tokens. Past costs stay the same.
+        US dollars per 1M tokens. Your price applies to new answers only.
       </AppText>
-      <AmountField label="Input price per 1M tokens" input={inputPrice} onSubmit={submitPrice} />
-      <AmountField label="Output price per 1M tokens" input={outputPrice} onSubmit={submitPrice} />
+      <View style={styles.fields}>
+        <AmountField
+          label="Input price"
+          input={inputPrice}
+          onSubmit={submitPrice}
+          style={styles.field}
+        />
+        <AmountField
+          label="Output price"
+          input={outputPrice}
+          onSubmit={submitPrice}
+          style={styles.field}
+        />
+      </View>
       {error && <Banner icon={TriangleAlert} text={describeError(error)} />}
       <Button label="Save price" size="large" onPress={submitPrice} />
       {price?.source === 'user' && (
@@ -67,3 +81,9 @@ export function PriceSheet({ model, price, onClose }: PriceSheetProps): ReactEle
     </Sheet>
   )
 }
+
+const styles = StyleSheet.create({
+  // Side by side, so that both fields and Save fit above the keyboard of a small phone.
+  fields: { flexDirection: 'row', gap: spacing.md },
+  field: { flex: 1 },
+})

@@ -1,4 +1,3 @@
-import { format } from 'date-fns/format'
 import { parseISO } from 'date-fns/parseISO'
 import type { ReactElement } from 'react'
 import { SectionList, StyleSheet } from 'react-native'
@@ -14,6 +13,12 @@ import { spacing } from '@/theme/tokens'
 import { PriceRow, ProviderHeader } from './price-row'
 import type { PricedModel } from './price-sheet'
 
+const DATE_FORMAT = new Intl.DateTimeFormat('en-US', {
+  month: 'long',
+  day: 'numeric',
+  year: 'numeric',
+})
+
 interface PriceTableProps {
   models: ModelInfo[]
   prices: PriceList
@@ -22,7 +27,7 @@ interface PriceTableProps {
 
 export function PriceTable({ models, prices, onSelect }: PriceTableProps): ReactElement {
   const { bottom } = useSafeAreaInsets()
-  const bundledDate = format(parseISO(BUNDLED_PRICES_RELEASE.publishedOn), 'd MMMM yyyy')
+  const bundledDate = DATE_FORMAT.format(parseISO(BUNDLED_PRICES_RELEASE.publishedOn))
   const sections = PROVIDER_IDS.map((providerId) => ({
     key: providerId,
     data: models.filter((model) => model.providerId === providerId),

@@ -7,7 +7,7 @@ import { Touchable } from '@/components/ui/touchable'
 import { formatCost } from '@/domain/cost'
 import { PROVIDER_IDS } from '@/domain/provider'
 import type { UsageBar, UsageReport } from '@/domain/usage-report'
-import { MAX_CHROME_FONT_SCALE, spacing } from '@/theme/tokens'
+import { MAX_CHROME_FONT_SCALE, radius, spacing } from '@/theme/tokens'
 import { useTheme } from '@/theme/use-theme'
 
 import { describeTotals, formatInterval, listAxisLabels } from './usage-format'
@@ -46,6 +46,7 @@ interface UsageChartProps {
 
 export function UsageChart({ report, selectedIndex, onSelect }: UsageChartProps): ReactElement {
   const maxCostNanoUsd = Math.max(1, ...report.bars.map((bar) => bar.costNanoUsd ?? 0))
+  const { colors } = useTheme()
   const isWeek = report.windowId === '7d'
   return (
     <View style={[styles.chart, isWeek && styles.weekChart]}>
@@ -63,6 +64,7 @@ export function UsageChart({ report, selectedIndex, onSelect }: UsageChartProps)
             style={[
               styles.bar,
               isWeek && styles.weekBar,
+              index === selectedIndex && { backgroundColor: colors.separator },
               selectedIndex !== null && index !== selectedIndex && styles.dimmedBar,
             ]}
           >
@@ -94,9 +96,15 @@ const styles = StyleSheet.create({
   weekChart: { marginHorizontal: -spacing.xs },
   plot: { flexDirection: 'row', height: PLOT_HEIGHT },
   // Padding instead of a gap, so that no tap falls between two bars.
-  bar: { flex: 1, flexDirection: 'column-reverse', gap: SEGMENT_GAP, paddingHorizontal: 1 },
+  bar: {
+    borderRadius: radius.sm,
+    flex: 1,
+    flexDirection: 'column-reverse',
+    gap: SEGMENT_GAP,
+    paddingHorizontal: 1,
+  },
   weekBar: { paddingHorizontal: spacing.xs },
-  dimmedBar: { opacity: 0.25 },
+  dimmedBar: { opacity: 0.3 },
   segment: { borderRadius: 3, minHeight: MIN_SEGMENT_HEIGHT },
   axis: { flexDirection: 'row', justifyContent: 'space-between' },
   weekLabel: { flex: 1, textAlign: 'center' },

@@ -1,8 +1,10 @@
-import { format } from 'date-fns/format'
-
 import { formatCount, formatQuantity } from '@/domain/number-format'
 import type { UsageReport, UsageTotals } from '@/domain/usage-report'
 import type { TimeInterval, UsageWindowId } from '@/domain/usage-window'
+
+const TIME_FORMAT = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' })
+const WEEKDAY_FORMAT = new Intl.DateTimeFormat('en-US', { weekday: 'short' })
+const DAY_FORMAT = new Intl.DateTimeFormat('en-US', { month: 'short', day: 'numeric' })
 
 export function formatTokenTotal(
   totals: UsageTotals,
@@ -20,17 +22,18 @@ export function describeTotals(totals: UsageTotals): string {
 }
 
 export function formatInterval({ startAt, endAt }: TimeInterval, windowId: UsageWindowId): string {
+  const [startTime, endTime] = [TIME_FORMAT.format(startAt), TIME_FORMAT.format(endAt)]
   return windowId === '24h'
-    ? `${format(startAt, 'EEE H:mm')} – ${format(endAt, 'H:mm')}`
-    : `${format(startAt, 'd MMM H:mm')} – ${format(endAt, 'd MMM H:mm')}`
+    ? `${WEEKDAY_FORMAT.format(startAt)} ${startTime} – ${endTime}`
+    : `${DAY_FORMAT.format(startAt)} – ${DAY_FORMAT.format(endAt)}, ${endTime}`
 }
 
 /** Names each bar of a week by the day on which it ends, and three points of any other window. */
 export function listAxisLabels({ windowId, bars }: UsageReport): string[] {
   if (windowId === '7d') {
-    return [...bars.slice(0, -1).map((bar) => format(bar.endAt, 'EEE')), 'Today']
+    return [...bars.slice(0, -1).map((bar) => WEEKDAY_FORMAT.format(bar.endAt)), 'Today']
   }
-  const pattern = windowId === '24h' ? 'H:mm' : 'd MMM'
+  const labelFormat = windowId === '24h' ? TIME_FORMAT : DAY_FORMAT
   const labelledBars = bars.filter((_, index) => index % (bars.length / 2) === 0)
-  return [...labelledBars.map((bar) => format(bar.startAt, pattern)), 'Now']
+  return [...labelledBars.map((bar) => labelFormat.format(bar.startAt)), 'Now']
 }

@@ -35,7 +35,7 @@ export function UsageReportView({ report, budgetProgress }: UsageReportViewProps
         <StateView
           icon={ChartColumn}
           title={EMPTY_TITLE}
-          message="Send a prompt from Chats, and its tokens and estimated cost appear here."
+          message="Send a prompt from Chats to see its tokens and estimated cost."
         />
         {budgetProgress}
       </>

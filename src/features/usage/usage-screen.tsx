@@ -62,7 +62,7 @@ export function UsageScreen(): ReactElement {
           onPress={() => setIsEditingBudget(true)}
         />
       </TabHeader>
-      <SegmentedControl
+      <SegmentedControl<UsageWindowId>
         segments={WINDOW_SEGMENTS}
         selectedValue={windowId}
         onSelect={setWindowId}
