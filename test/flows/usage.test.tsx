@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen } from '@testing-library/react-native'
 import { router } from 'expo-router'
 
 import type { UsageRecord } from '@/domain/usage-record'
@@ -48,7 +48,8 @@ test('acceptance 11: deleting a conversation keeps its tokens in the 7d stats', 
   })
   const [reply] = await readReplies(services, conversationId)
 
-  await pressButton(screen.getByLabelText('Delete', { includeHiddenElements: true }))
+  fireEvent(screen.getByRole('button', { name: /^Hello/ }), 'swipeableOpenStartDrag')
+  await pressButton('Delete')
   await pressButton('Delete conversation')
   expect(screen.getByText('No conversations yet')).toBeOnTheScreen()
   await openRoute('/usage')
