@@ -22,7 +22,7 @@ defineScreenshots('home', async (page, captureScreen) => {
   await clickButton(page, 'Close')
 
   const searchField = page.getByRole('textbox', { name: 'Search' })
-  await searchField.fill('three')
+  await searchField.fill('work')
   await captureScreen('home-search')
   await searchField.fill('zeppelin')
   await captureScreen('home-search-empty')

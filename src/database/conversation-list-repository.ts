@@ -1,7 +1,7 @@
 import { desc, inArray, type SQL, sql } from 'drizzle-orm'
 
-import { sumCosts } from '@/domain/cost'
 import type { ConversationCursor, ConversationSummary } from '@/domain/conversation-summary'
+import { sumCosts } from '@/domain/cost'
 
 import type { Session } from './database'
 import { conversations, threads, usageRecords } from './schema'

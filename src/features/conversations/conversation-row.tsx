@@ -60,41 +60,45 @@ export function ConversationRow({
 
   return (
     <SwipeToDelete itemId={id} onDelete={() => onDelete(conversation)}>
-      <Touchable
-        aria-label={labelParts.filter(Boolean).join(', ')}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) => {
-          if (nativeEvent.actionName === 'delete') onDelete(conversation)
-        }}
-        onPress={openConversation}
-        style={styles.row}
-      >
-        <View style={styles.line}>
-          <AppText font="medium" numberOfLines={isTextLarge ? 3 : 1} style={styles.title}>
-            {title}
-          </AppText>
-          {isReplying ? (
-            <StatusLabel label="Streaming" color="info" />
-          ) : (
-            <AppText variant="caption" color="secondary">
-              {timeText}
-            </AppText>
-          )}
-        </View>
-        {snippet && <SnippetText snippet={snippet} />}
-        <View style={[styles.line, styles.details]}>
-          <Badge label={MODE_LABELS[mode]} />
-          <View style={styles.logos}>
-            {providerIds.map((providerId, index) => (
-              <ProviderLogo key={index} providerId={providerId} size={18} />
-            ))}
-          </View>
-          <AppText variant="figure" color="secondary">
-            {costText}
-          </AppText>
-        </View>
-      </Touchable>
-      <Separator style={styles.separator} />
+      {(isSwiped) => (
+        <>
+          <Touchable
+            aria-label={labelParts.filter(Boolean).join(', ')}
+            accessibilityActions={ACCESSIBILITY_ACTIONS}
+            onAccessibilityAction={({ nativeEvent }) => {
+              if (nativeEvent.actionName === 'delete') onDelete(conversation)
+            }}
+            onPress={isSwiped ? undefined : openConversation}
+            style={styles.row}
+          >
+            <View style={styles.line}>
+              <AppText font="medium" numberOfLines={isTextLarge ? 3 : 1} style={styles.title}>
+                {title}
+              </AppText>
+              {isReplying ? (
+                <StatusLabel label="Streaming" color="info" />
+              ) : (
+                <AppText variant="caption" color="secondary">
+                  {timeText}
+                </AppText>
+              )}
+            </View>
+            {snippet && <SnippetText snippet={snippet} />}
+            <View style={[styles.line, styles.details]}>
+              <Badge label={MODE_LABELS[mode]} />
+              <View style={styles.logos}>
+                {providerIds.map((providerId, index) => (
+                  <ProviderLogo key={index} providerId={providerId} size={18} />
+                ))}
+              </View>
+              <AppText variant="figure" color="secondary">
+                {costText}
+              </AppText>
+            </View>
+          </Touchable>
+          <Separator style={styles.separator} />
+        </>
+      )}
     </SwipeToDelete>
   )
 }

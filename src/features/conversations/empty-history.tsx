@@ -16,7 +16,7 @@ export function EmptyHistory(): ReactElement {
       title="No conversations yet"
       message={
         canStart.single
-          ? 'Ask every provider at once, or chat with one model.'
+          ? 'Compare answers, or chat with one model.'
           : 'No provider is ready. Test your key or turn a provider on in Settings.'
       }
     >

@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list'
+import { FlashList, type FlashListRef } from '@shopify/flash-list'
 import type { UseInfiniteQueryResult } from '@tanstack/react-query'
-import { type ReactElement, useEffect, useState } from 'react'
+import { type ReactElement, useEffect, useRef, useState } from 'react'
 import { ActivityIndicator, StyleSheet, View } from 'react-native'
 
 import { DeleteConversationSheet } from '@/components/conversation/delete-conversation-sheet'
@@ -28,6 +28,8 @@ interface GroupedListProps {
     'hasNextPage' | 'isError' | 'isFetching' | 'refetch' | 'fetchNextPage'
   >
   header?: ReactElement | null
+  /** A change of this value scrolls to the top. */
+  scrollResetKey?: string
 }
 
 function insertHeadings(
@@ -41,9 +43,16 @@ function insertHeadings(
   })
 }
 
-export function GroupedList({ rows, getHeading, paging, header }: GroupedListProps): ReactElement {
+export function GroupedList({
+  rows,
+  getHeading,
+  paging,
+  header,
+  scrollResetKey,
+}: GroupedListProps): ReactElement {
   const { colors } = useTheme()
   const today = useToday()
+  const listRef = useRef<FlashListRef<ListItem>>(null)
   const [deletionTarget, setDeletionTarget] = useState<ConversationSummary | null>(null)
   const { hasNextPage, isError, isFetching, refetch, fetchNextPage } = paging
   // FlashList reports the end once for each `data`, also during a fetch, so the request is kept.
@@ -54,9 +63,14 @@ export function GroupedList({ rows, getHeading, paging, header }: GroupedListPro
     if (needsNextPage) void fetchNextPage()
   }, [needsNextPage, fetchNextPage])
 
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false })
+  }, [scrollResetKey])
+
   return (
     <>
       <FlashList
+        ref={listRef}
         data={insertHeadings(rows, (row) => getHeading(row, today))}
         keyExtractor={(item) => (typeof item === 'string' ? item : item.conversation.id)}
         getItemType={(item) => typeof item}

@@ -34,7 +34,14 @@ export function SearchResults({ normalizedQuery }: { normalizedQuery: string }):
   })
 
   if (search.data && search.data.length > 0) {
-    return <GroupedList rows={search.data} getHeading={getResultHeading} paging={search} />
+    return (
+      <GroupedList
+        rows={search.data}
+        getHeading={getResultHeading}
+        paging={search}
+        scrollResetKey={normalizedQuery}
+      />
+    )
   }
   if (search.isError) {
     return (
@@ -47,10 +54,6 @@ export function SearchResults({ normalizedQuery }: { normalizedQuery: string }):
   }
   if (search.isPending || search.isPlaceholderData) return <LoadingState label="Searching" />
   return (
-    <StateView
-      icon={SearchX}
-      title="No matches"
-      message="No title or message contains that text. Try fewer words."
-    />
+    <StateView icon={SearchX} title="No matches" message="Try fewer words, or another spelling." />
   )
 }

@@ -16,7 +16,8 @@ interface SwipeToDeleteProps {
   /** The list recycles this component. A change of `itemId` closes it without animation. */
   itemId: string
   onDelete(): void
-  children: ReactNode
+  /** While `isSwiped` is true, the content must ignore presses: a release ends the swipe. */
+  children(isSwiped: boolean): ReactNode
 }
 
 export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps): ReactElement {
@@ -63,7 +64,7 @@ export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps
         </View>
       )}
     >
-      {children}
+      {children(isOpen)}
     </Swipeable>
   )
 }

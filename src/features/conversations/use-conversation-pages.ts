@@ -8,13 +8,16 @@ import { loadConversationPage } from '@/services/conversation-list'
 import { queryKeys } from '@/services/query-keys'
 
 /**
- * Under another screen, the list is not read while anything streams. It is read once when the last
- * task ends, so that it is already current when a back gesture reveals it.
+ * Under another screen, the list is read when a prompt is sent and when the last stream ends, not
+ * for each reply. It is therefore already current when a back gesture reveals it.
  */
 export function useConversationPages(): UseInfiniteQueryResult<ConversationSummary[]> {
   const services = useServices()
   const isFocused = useIsFocused()
-  const isEnabled = useStore(services.tasks, (tasks) => isFocused || tasks.length === 0)
+  const isEnabled = useStore(
+    services.liveReplies,
+    (replies) => isFocused || Object.keys(replies).length === 0,
+  )
   return useInfiniteQuery({
     queryKey: [...queryKeys.conversationList, 'pages'],
     queryFn: ({ pageParam }) => loadConversationPage(services, pageParam),

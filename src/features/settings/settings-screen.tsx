@@ -12,8 +12,8 @@ import { ListRow } from '@/components/ui/list-row'
 import { RowGroup } from '@/components/ui/row-group'
 import { Screen } from '@/components/ui/screen'
 import { TabHeader } from '@/components/ui/tab-header'
-import { PROVIDER_IDS } from '@/domain/provider'
 import { hasAnyKey } from '@/domain/key-status'
+import { PROVIDER_IDS } from '@/domain/provider'
 import { useIsOnline } from '@/hooks/use-is-online'
 import { useSettings } from '@/hooks/use-settings'
 import { spacing } from '@/theme/tokens'
@@ -35,9 +35,7 @@ export function SettingsScreen(): ReactElement {
         contentContainerStyle={styles.content}
       >
         <View style={styles.providers}>
-          {!isOnline && (
-            <Banner icon={WifiOff} text="You're offline. You can save a key and test it later." />
-          )}
+          {!isOnline && <Banner icon={WifiOff} text="You're offline, so keys can't be tested." />}
           {PROVIDER_IDS.map((providerId, index) => (
             <ProviderCard
               key={providerId}
