@@ -1,6 +1,13 @@
 import type { Page } from '@playwright/test'
 
-import { clickButton, getButton, openApp, openTab } from '../support/app'
+import {
+  clickButton,
+  getButton,
+  openApp,
+  openTab,
+  sendPrompt,
+  startConversation,
+} from '../support/app'
 import { defineScreenshots } from '../support/screenshots'
 
 async function fillField(page: Page, name: string, text: string) {
@@ -37,6 +44,26 @@ defineScreenshots('usage', async (page, captureScreen) => {
     .last()
     .scrollIntoViewIfNeeded()
   await captureScreen('usage-ranking')
+})
+
+defineScreenshots('usage with an unpriced model, over budget', async (page, captureScreen) => {
+  await openApp(page)
+  await openTab(page, 'Settings')
+  await clickButton(page, 'Groq, Configured')
+  await clickButton(page, /^Groq default model/)
+  await page.getByRole('radio', { name: 'Compound Next' }).click()
+  await openTab(page, 'Chats')
+  await startConversation(page, 'Compare')
+  await sendPrompt(page, 'Name three moons of Jupiter')
+  await getButton(page, 'Stop').waitFor()
+  await clickButton(page, 'Back')
+  await openTab(page, 'Usage')
+  await clickButton(page, 'Budget')
+  await saveBudget(page, '0.01')
+  await page.getByText(/had no known price/).waitFor()
+  await captureScreen('usage-unpriced')
+  await page.getByText('Your best answers').scrollIntoViewIfNeeded()
+  await captureScreen('usage-subtotals')
 })
 
 defineScreenshots('pricing', async (page, captureScreen) => {
