@@ -4,6 +4,7 @@ import type { AppDependencies } from '@/services/app-dependencies'
 import { browserDocumentWriter } from './browser-document-writer'
 import { browserFileStorage, loadBrowserFiles } from './browser-file-storage'
 import { browserShareSheet } from './browser-share-sheet'
+import { installBrowserStyles } from './browser-styles'
 
 /** Anthropic answers a browser's cross-origin request only if it carries this header. */
 function fetchFromAnthropic(url: string, init: RequestInit): Promise<Response> {
@@ -14,6 +15,7 @@ function fetchFromAnthropic(url: string, init: RequestInit): Promise<Response> {
 
 /** Replaces what a browser lacks. The keychain becomes localStorage, which is not encrypted. */
 export function addBrowserStandIns(dependencies: AppDependencies): AppDependencies {
+  installBrowserStyles()
   return {
     ...dependencies,
     async openSqlConnection() {

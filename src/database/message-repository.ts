@@ -3,17 +3,12 @@ import { and, desc, eq, getTableColumns, gte, inArray, isNotNull, lte, type SQL 
 import type { Attachment } from '@/domain/attachment'
 import type { Exchange, Thread, Turn } from '@/domain/conversation'
 import type { Message } from '@/domain/message'
+import type { TurnRange } from '@/domain/turn-window'
 
 import type { Session } from './database'
 import { attachments, messages, threads, turns } from './schema'
 
 type MessageRow = typeof messages.$inferInsert
-
-/** Inclusive turn positions. An absent `last` extends to the latest turn. */
-export interface TurnRange {
-  first: number
-  last?: number
-}
 
 const { searchText, ...MESSAGE_COLUMNS } = getTableColumns(messages)
 

@@ -60,3 +60,11 @@ export const EMPTY_METRICS: ReplyMetrics = {
 export function isPending(status: MessageStatus): boolean {
   return status === 'queued' || status === 'streaming'
 }
+
+/** Divides by the whole request's time, since hidden reasoning tokens precede the first token. */
+export function calculateTokensPerSecond({
+  outputTokens,
+  durationMs,
+}: ReplyMetrics): number | null {
+  return outputTokens && durationMs ? Math.round((outputTokens * 1000) / durationMs) : null
+}

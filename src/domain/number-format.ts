@@ -20,3 +20,13 @@ export function formatElapsedTime(durationMs: number): string {
 export function formatPrice(usdPerMTok: number): string {
   return `$${usdPerMTok.toFixed(4).replace(/0{1,2}$/, '')}`
 }
+
+export function formatCountdown(seconds: number): string {
+  if (seconds < 120) return `${seconds} s`
+  return seconds < 7200 ? `${Math.ceil(seconds / 60)} min` : `${Math.ceil(seconds / 3600)} h`
+}
+
+/** Formats a token count, with "~" if it is an estimate. */
+export function formatTokenCount(tokenCount: number, isEstimated: boolean): string {
+  return `${isEstimated ? '~' : ''}${formatCount(tokenCount)}`
+}

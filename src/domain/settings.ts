@@ -43,3 +43,18 @@ export function listDefaultModels(settings: Settings): ModelRef[] {
     return modelId === null ? [] : [{ providerId, modelId }]
   })
 }
+
+/** Returns the model with which a new single chat starts, if any provider is usable. */
+export function selectSingleChatModel(settings: Settings): ModelRef | undefined {
+  const { lastSingleModel } = settings
+  const isLastUsable =
+    lastSingleModel && isProviderUsable(settings.providers[lastSingleModel.providerId])
+  return isLastUsable ? lastSingleModel : listDefaultModels(settings)[0]
+}
+
+/** Returns the models of `threads` to which a prompt can go. */
+export function listRecipients(settings: Settings, threads: readonly ModelRef[]): ModelRef[] {
+  return threads
+    .filter(({ providerId }) => isProviderUsable(settings.providers[providerId]))
+    .map(({ providerId, modelId }) => ({ providerId, modelId }))
+}

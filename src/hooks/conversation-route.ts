@@ -1,4 +1,4 @@
-import { type Href, useLocalSearchParams } from 'expo-router'
+import { type Href, router, useLocalSearchParams } from 'expo-router'
 
 import type { ConversationMode } from '@/domain/conversation'
 
@@ -20,4 +20,9 @@ export function getConversationHref(
 
 export function useConversationParams(): { conversationId: string } & Partial<PassageTarget> {
   return useLocalSearchParams<{ conversationId: string; messageId?: string; passage?: string }>()
+}
+
+/** Leaves the conversation, which keeps its draft and its running replies. */
+export function openSettings(): void {
+  router.dismissTo('/settings')
 }

@@ -68,7 +68,6 @@ const styles = StyleSheet.create({
     fontSize: typography.body.fontSize,
     minHeight: MIN_TOUCH_SIZE,
     minWidth: 0,
-    outlineWidth: 0,
     paddingLeft: 0,
     paddingRight: spacing.md,
     paddingVertical: spacing.sm,

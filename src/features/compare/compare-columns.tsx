@@ -1,0 +1,85 @@
+import {
+  type ReactElement,
+  type Ref,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+} from 'react'
+import { ScrollView, StyleSheet } from 'react-native'
+import { useReducedMotion } from 'react-native-reanimated'
+
+import type { PassageLocation } from '@/hooks/use-passage-location'
+import type { ConversationDetail } from '@/services/conversations'
+
+import { AnswerColumn } from './answer-column'
+import { COLUMN_GAP, COLUMN_INSET, type ColumnLayout } from './column-layout'
+
+export interface ColumnsHandle {
+  scrollToColumn(index: number): void
+}
+
+interface CompareColumnsProps {
+  ref: Ref<ColumnsHandle>
+  detail: ConversationDetail
+  layout: ColumnLayout
+  /** The leftmost column in view. It stays in view when the layout changes. */
+  firstVisibleIndex: number
+  location: PassageLocation | undefined
+  onScrollToIndex(index: number): void
+}
+
+export function CompareColumns({ ref, ...props }: CompareColumnsProps): ReactElement {
+  const { detail, layout, firstVisibleIndex, location, onScrollToIndex } = props
+  const scrollViewRef = useRef<ScrollView>(null)
+  const isMotionReduced = useReducedMotion()
+  const snapInterval = layout.columnWidth + COLUMN_GAP
+
+  function scrollToIndex(index: number, animated: boolean): void {
+    scrollViewRef.current?.scrollTo({ x: index * snapInterval, animated })
+  }
+  useImperativeHandle(ref, () => ({
+    scrollToColumn: (index) => scrollToIndex(index, !isMotionReduced),
+  }))
+
+  const restoreColumn = useEffectEvent(() => scrollToIndex(firstVisibleIndex, false))
+  useEffect(() => restoreColumn(), [location])
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      horizontal
+      directionalLockEnabled
+      disableIntervalMomentum
+      decelerationRate="fast"
+      snapToInterval={snapInterval}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={32}
+      onScroll={(event) =>
+        onScrollToIndex(Math.round(event.nativeEvent.contentOffset.x / snapInterval))
+      }
+      onContentSizeChange={() => scrollToIndex(firstVisibleIndex, false)}
+      contentContainerStyle={styles.columns}
+    >
+      {detail.threads.map((thread, index) => {
+        const latestExchange = detail.latestExchanges[index]
+        return (
+          latestExchange && (
+            <AnswerColumn
+              key={thread.id}
+              thread={thread}
+              latestExchange={latestExchange}
+              width={layout.columnWidth}
+              location={location?.threadId === thread.id ? location : undefined}
+            />
+          )
+        )
+      })}
+    </ScrollView>
+  )
+}
+
+const styles = StyleSheet.create({
+  columns: { gap: COLUMN_GAP, paddingHorizontal: COLUMN_INSET },
+})

@@ -1,0 +1,43 @@
+import { type ReactElement, useState } from 'react'
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native'
+
+import { AppText } from '@/components/ui/app-text'
+import { Touchable } from '@/components/ui/touchable'
+import type { Message } from '@/domain/message'
+import { truncateText } from '@/domain/title'
+import { spacing } from '@/theme/tokens'
+
+const COLLAPSED = { lineCount: 3, length: 600 }
+const EXPANDED = { lineCount: undefined, length: 20_000 }
+const MAX_HEIGHT_RATIO = 0.3
+
+export function PinnedPrompt({ prompt }: { prompt: Message }): ReactElement {
+  const { height } = useWindowDimensions()
+  const [isExpanded, setIsExpanded] = useState(false)
+  const { lineCount, length } = isExpanded ? EXPANDED : COLLAPSED
+  const visibleText = truncateText(prompt.text, length)
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      style={[styles.prompt, { maxHeight: height * MAX_HEIGHT_RATIO }]}
+      contentContainerStyle={styles.content}
+    >
+      {prompt.text !== '' && (
+        <Touchable
+          aria-expanded={isExpanded}
+          hitSlop={spacing.md}
+          onPress={() => setIsExpanded(!isExpanded)}
+        >
+          <AppText font="medium" numberOfLines={lineCount}>
+            {visibleText === prompt.text ? visibleText : `${visibleText}…`}
+          </AppText>
+        </Touchable>
+      )}
+    </ScrollView>
+  )
+}
+
+const styles = StyleSheet.create({
+  prompt: { flexGrow: 0 },
+  content: { gap: spacing.sm },
+})
