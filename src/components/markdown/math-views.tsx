@@ -53,10 +53,10 @@ export const InlineMath = memo(function InlineMath({
   tex,
   fontSize,
   backgroundColor,
-}: InlineMathProps): ReactElement | null {
-  const { fontScale } = use(MarkdownContext)
+}: InlineMathProps): ReactElement {
+  const { theme, fontScale } = use(MarkdownContext)
   const formula = useFormula(tex, false)
-  if (formula === undefined) return null
+  if (formula === undefined) return <Text style={{ color: theme.colors.secondary }}>…</Text>
   if (formula === null) return <Text style={[styles.inlineSource, { backgroundColor }]}>{tex}</Text>
 
   const scale = getPointsPerUnit(fontSize, fontScale)
@@ -81,6 +81,9 @@ export function MathBlock({ math }: { math: DisplayMath }): ReactElement {
   const backgroundColor = passageRanges?.has(math) ? theme.colors.highlight : undefined
   return (
     <View style={[styles.block, { backgroundColor }]}>
+      {formula === undefined && (
+        <View style={[styles.placeholder, { backgroundColor: theme.colors.background }]} />
+      )}
       {formula === null && (
         <Text selectable style={[typography.code, { color: theme.colors.primary }]}>
           {math.text}
@@ -108,5 +111,6 @@ const styles = StyleSheet.create({
   inlineSource: { fontFamily: fontFamilies.mono, fontSize: typography.code.fontSize },
   inlineFormula: { maxWidth: '100%' },
   block: { borderRadius: radius.sm, justifyContent: 'center', minHeight: MIN_TOUCH_SIZE },
+  placeholder: { alignSelf: 'center', borderRadius: radius.sm, height: spacing.xxl, width: '60%' },
   blockContent: { flexGrow: 1, justifyContent: 'center', paddingVertical: spacing.xs },
 })

@@ -67,7 +67,7 @@ export function TableBlock({
   hasCursor: boolean
 }): ReactElement {
   const { fontScale } = use(MarkdownContext)
-  const columns = getColumnLayouts(table, hasCursor)
+  const columns = getColumnLayouts(table)
   const renderRow = useCallback(
     (row: TableRow, index: number, rowHasCursor: boolean) => (
       <Row key={index} row={row} columns={columns} hasCursor={rowHasCursor} />

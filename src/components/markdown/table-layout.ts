@@ -16,7 +16,9 @@ const MAX_UNWRAPPED_LENGTH = 13
 /** In characters: a long word, or long prose, widens its column up to this length. */
 const MAX_COLUMN_LENGTH = 26
 const TARGET_LINE_COUNT = 4
-const MAX_SAMPLED_ROW_COUNT = 256
+const MAX_MEASURED_LENGTH = MAX_COLUMN_LENGTH * TARGET_LINE_COUNT
+/** In characters: coarse steps make a new row seldom change the layout. */
+const FLEX_STEP_LENGTH = 8
 const WIDE_CHARACTER = /[\u1100-\u115f\u2600-\u27bf\u2e80-\ud7a3\uff00-\uff60MW%@]/g
 
 export interface ColumnLayout {
@@ -37,42 +39,51 @@ function approximateCellText(cell: Inline[]): string {
   return texts.join('')
 }
 
-function measureColumns(alignments: Alignment[], rows: TableRow[]): ColumnLayout[] {
-  return alignments.map((alignment, columnIndex) => {
-    let lineLength = 1
-    let wordLength = 1
-    for (const row of rows) {
-      for (const line of approximateCellText(row[columnIndex] ?? []).split('\n')) {
-        lineLength = Math.max(lineLength, line.length)
-        for (const word of line.split(' ')) wordLength = Math.max(wordLength, word.length)
-      }
-    }
-    const wrappedLength = Math.max(wordLength, MAX_UNWRAPPED_LENGTH, lineLength / TARGET_LINE_COUNT)
-    const minLength = Math.min(lineLength, wrappedLength, MAX_COLUMN_LENGTH)
-    const gap = columnIndex < alignments.length - 1 ? COLUMN_GAP : 0
-    return {
-      alignment,
-      minWidth: Math.ceil(minLength * CHARACTER_WIDTH) + spacing.xs + gap,
-      flexGrow: lineLength - minLength + 1,
-    }
-  })
+function widenColumn(column: ColumnLayout, cell: Inline[], gap: number): ColumnLayout {
+  const lines = approximateCellText(cell).slice(0, MAX_MEASURED_LENGTH).split('\n')
+  const lineLength = Math.max(...lines.map((line) => line.length))
+  const wordLength = Math.max(
+    ...lines.flatMap((line) => line.split(' ').map((word) => word.length)),
+  )
+  const wrappedLength = Math.max(wordLength, MAX_UNWRAPPED_LENGTH, lineLength / TARGET_LINE_COUNT)
+  const minLength = Math.min(lineLength, wrappedLength, MAX_COLUMN_LENGTH)
+
+  const minWidth = Math.ceil(minLength * CHARACTER_WIDTH) + spacing.xs + gap
+  const flexGrow = Math.ceil((lineLength - minLength) / FLEX_STEP_LENGTH) * FLEX_STEP_LENGTH
+  if (minWidth <= column.minWidth && flexGrow <= column.flexGrow) return column
+  return {
+    alignment: column.alignment,
+    minWidth: Math.max(minWidth, column.minWidth),
+    flexGrow: Math.max(flexGrow, column.flexGrow),
+  }
 }
 
-const layoutsByLastSampledRow = new WeakMap<TableRow, ColumnLayout[]>()
+function widenColumns(columns: ColumnLayout[], row: TableRow): ColumnLayout[] {
+  const widenedColumns = columns.map((column, index) =>
+    widenColumn(column, row[index] ?? [], index < columns.length - 1 ? COLUMN_GAP : 0),
+  )
+  return widenedColumns.every((column, index) => column === columns[index])
+    ? columns
+    : widenedColumns
+}
+
+/** The columns that fit a row and every row above it. */
+const columnsByRow = new WeakMap<TableRow, ColumnLayout[]>()
 
 /**
- * Estimates the columns from their text, so that rows align without a measuring pass. While the
- * table streams, the result changes only when the number of finished rows doubles.
+ * Estimates the columns from their text, so that rows align without a measuring pass. Each row is
+ * read once, and the result keeps its identity until a row needs a wider column.
  */
-export function getColumnLayouts(table: Table, isStreaming: boolean): ColumnLayout[] {
-  const finishedRowCount = Math.max(0, table.rows.length - 1)
-  const rowCount = isStreaming ? 2 ** Math.floor(Math.log2(finishedRowCount)) : table.rows.length
-  const sampledRows = table.rows.slice(0, Math.min(rowCount, MAX_SAMPLED_ROW_COUNT))
-  const key = sampledRows.at(-1) ?? table.header
-
-  const layouts =
-    layoutsByLastSampledRow.get(key) ??
-    measureColumns(table.alignments, [table.header, ...sampledRows])
-  layoutsByLastSampledRow.set(key, layouts)
-  return layouts
+export function getColumnLayouts({ alignments, header, rows }: Table): ColumnLayout[] {
+  const allRows = [header].concat(rows)
+  const measuredIndex = allRows.findLastIndex((row) => columnsByRow.has(row))
+  const measuredRow = allRows[measuredIndex]
+  let columns =
+    (measuredRow && columnsByRow.get(measuredRow)) ??
+    alignments.map((alignment) => ({ alignment, minWidth: 0, flexGrow: 1 }))
+  for (const row of allRows.slice(measuredIndex + 1)) {
+    columns = widenColumns(columns, row)
+    columnsByRow.set(row, columns)
+  }
+  return columns
 }
