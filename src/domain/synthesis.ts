@@ -20,6 +20,7 @@ export interface Synthesis extends ModelRef, SynthesisSections, Cost {
   id: string
   conversationId: string
   promptGroupId: string
+  /** In column order. */
   sources: SynthesisSource[]
   /** True if the reply was not the requested JSON, so that `consensus` holds all of it. */
   isUnstructured: boolean
