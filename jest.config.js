@@ -3,6 +3,7 @@ const ES_MODULE_PACKAGES = [
   '@react-native',
   '@?expo',
   '@exodus/bytes',
+  '@lobehub',
   '@shopify/flash-list',
   'standard-navigation',
   'lucide-react-native',
@@ -23,7 +24,11 @@ const ES_MODULE_PACKAGES = [
 ]
 
 const sharedOptions = {
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    // remend exports only an `import` condition, which Jest's resolver does not match.
+    '^remend$': '<rootDir>/node_modules/remend/dist/index.js',
+  },
   modulePathIgnorePatterns: ['<rootDir>/bench/'],
   transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
 }
