@@ -1,6 +1,14 @@
 import type { Page } from '@playwright/test'
 
-import { clickButton, getButton, openApp } from '../support/app'
+import { TEST_KEYS } from '../../dev/fake-provider/test-keys'
+import {
+  clickButton,
+  getButton,
+  openApp,
+  sendPrompt,
+  setTestKey,
+  startConversation,
+} from '../support/app'
 import { defineScreenshots } from '../support/screenshots'
 
 async function swipeRowLeft(page: Page, name: RegExp) {
@@ -22,7 +30,7 @@ defineScreenshots('home', async (page, captureScreen) => {
   await clickButton(page, 'Close')
 
   const searchField = page.getByRole('textbox', { name: 'Search' })
-  await searchField.fill('work')
+  await searchField.fill('expect')
   await captureScreen('home-search')
   await searchField.fill('zeppelin')
   await captureScreen('home-search-empty')
@@ -32,4 +40,15 @@ defineScreenshots('home', async (page, captureScreen) => {
   await captureScreen('home-swipe')
   await clickButton(page, 'Delete')
   await captureScreen('home-delete')
+})
+
+defineScreenshots('home while streaming', async (page, captureScreen) => {
+  await openApp(page)
+  await setTestKey(page, 'xai', TEST_KEYS.timeout)
+  await startConversation(page, 'Compare')
+  await sendPrompt(page, 'Explain Bayes with a worked example')
+  await getButton(page, 'Stop').first().waitFor()
+  await clickButton(page, 'Back')
+  await getButton(page, /, Streaming,/).waitFor()
+  await captureScreen('home-streaming')
 })
