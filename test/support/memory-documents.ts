@@ -18,10 +18,14 @@ export function createMemoryDocuments() {
     return uri
   }
 
-  const documentWriter: DocumentWriter = { printPdf: storeDocument, writeText: storeDocument }
+  const documentWriter: DocumentWriter = {
+    printPdf: storeDocument,
+    writeText: storeDocument,
+    deleteDocuments: async () => documents.clear(),
+  }
   const shareSheet: ShareSheet = {
     shareText: async (content) => void sharedItems.push({ content }),
     shareFile: async (file) => void sharedItems.push({ ...file, content: documents.get(file.uri) }),
   }
-  return { sharedItems, documentWriter, shareSheet }
+  return { documents, sharedItems, documentWriter, shareSheet }
 }

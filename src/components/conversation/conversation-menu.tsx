@@ -1,10 +1,10 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import Pencil from 'lucide-react-native/icons/pencil'
 import ScrollText from 'lucide-react-native/icons/scroll-text'
 import Trash from 'lucide-react-native/icons/trash'
 import { type ReactElement, useState } from 'react'
 
-import { IconButton } from '@/components/ui/icon-button'
+import { ExportMenuButton } from '@/components/export/export-menu-button'
+import { useExportMenu } from '@/components/export/use-export-menu'
 import type { ListRowProps } from '@/components/ui/list-row'
 import { MenuSheet } from '@/components/ui/menu-sheet'
 import { navigateBack } from '@/components/ui/stack-header'
@@ -28,6 +28,10 @@ export function ConversationMenu({ target, conversation }: ConversationMenuProps
   const services = useServices()
   const [sheet, setSheet] = useState<'menu' | 'instructions' | 'rename' | 'delete' | null>(null)
   const closeSheet = (): void => setSheet(null)
+  const { exportItems, isExporting } = useExportMenu({
+    kind: 'conversation',
+    conversationId: target.conversationId,
+  })
 
   const instructionsItem = {
     label: 'Instructions',
@@ -36,6 +40,7 @@ export function ConversationMenu({ target, conversation }: ConversationMenuProps
   }
   const items: ListRowProps[] = conversation
     ? [
+        ...exportItems,
         instructionsItem,
         { label: 'Rename', icon: Pencil, onPress: () => setSheet('rename') },
         { label: 'Delete', icon: Trash, isDestructive: true, onPress: () => setSheet('delete') },
@@ -44,7 +49,11 @@ export function ConversationMenu({ target, conversation }: ConversationMenuProps
 
   return (
     <>
-      <IconButton label="Conversation menu" icon={Ellipsis} onPress={() => setSheet('menu')} />
+      <ExportMenuButton
+        label="Conversation menu"
+        isExporting={isExporting}
+        onPress={() => setSheet('menu')}
+      />
       {sheet === 'menu' && <MenuSheet title="Conversation" items={items} onClose={closeSheet} />}
       {sheet === 'instructions' && (
         <InstructionsSheet target={target} conversation={conversation} onClose={closeSheet} />

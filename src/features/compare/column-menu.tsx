@@ -1,9 +1,9 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right'
 import CircleStop from 'lucide-react-native/icons/circle-stop'
-import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import { type ReactElement, useState } from 'react'
 
-import { IconButton } from '@/components/ui/icon-button'
+import { ExportMenuButton } from '@/components/export/export-menu-button'
+import { useExportMenu } from '@/components/export/use-export-menu'
 import type { ListRowProps } from '@/components/ui/list-row'
 import { MenuSheet } from '@/components/ui/menu-sheet'
 import type { Thread } from '@/domain/conversation'
@@ -21,6 +21,7 @@ interface ColumnMenuProps {
 export function ColumnMenu({ thread, latestReply, onChooseModel }: ColumnMenuProps): ReactElement {
   const runAction = useActionRunner()
   const [isOpen, setIsOpen] = useState(false)
+  const { exportItems, isExporting } = useExportMenu({ kind: 'thread', threadId: thread.id })
   const providerName = PROVIDER_NAMES[thread.providerId]
 
   const stopItem = {
@@ -31,12 +32,13 @@ export function ColumnMenu({ thread, latestReply, onChooseModel }: ColumnMenuPro
   const items: ListRowProps[] = [
     ...(isPending(latestReply.status) ? [stopItem] : []),
     { label: 'Change model', icon: ArrowLeftRight, onPress: onChooseModel },
+    ...exportItems,
   ]
   return (
     <>
-      <IconButton
+      <ExportMenuButton
         label={`${providerName} column menu`}
-        icon={Ellipsis}
+        isExporting={isExporting}
         size={18}
         color="secondary"
         onPress={() => setIsOpen(true)}
