@@ -10,6 +10,7 @@ export const PROMPTS = {
   lisbon: 'Three days in Lisbon with a toddler',
   slowQuery: 'Why does my Postgres time range query take 9 seconds?',
   index: 'Write the index for me.',
+  longList: 'Write 200 lines',
 }
 
 interface ScriptedAnswer {
@@ -106,6 +107,10 @@ Stop about six hours before bed. Decaf has no caffeine at all, so it is always a
     },
   },
   { prompt: PROMPTS.bayes, answer: MARKDOWN_SAMPLE },
+  {
+    prompt: PROMPTS.longList,
+    answer: Array.from({ length: 200 }, (_, index) => `- Line ${index + 1} of 200`).join('\n'),
+  },
   {
     prompt: PROMPTS.lisbon,
     answer: `Plan one outing a day, and bring a carrier: the cobbles defeat most pushchairs.

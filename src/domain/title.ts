@@ -20,7 +20,10 @@ export function truncateText(text: string, characterCount: number): string {
   return graphemes.join('')
 }
 
-export function deriveTitle(promptText: string, attachments: readonly Attachment[]): string {
+export function deriveTitle(
+  promptText: string,
+  attachments: readonly Pick<Attachment, 'kind' | 'fileName'>[],
+): string {
   const document = attachments.find((attachment) => attachment.kind === 'document')
   const source = collapseWhitespace(promptText) || (document?.fileName ?? 'Photo')
   return truncateText(collapseWhitespace(source), DEFAULT_TITLE_LENGTH).trimEnd()

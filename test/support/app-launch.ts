@@ -29,5 +29,5 @@ export async function launchServices(device: TestDevice) {
     // SQLite discards the open transaction of a process that dies. Usually none is open.
     await connection.execute('ROLLBACK').catch(() => undefined)
   }
-  return { services, terminate }
+  return { services, terminate, isTerminated: () => isTerminated }
 }

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Button } from '@/components/ui/button'
 import { createIncrementalParser } from '@/domain/markdown/incremental-parser'
 import { locatePassage } from '@/domain/markdown/passage'
+import { useStableCallback } from '@/hooks/use-stable-callback'
 import { spacing } from '@/theme/tokens'
 import { useTheme } from '@/theme/use-theme'
 
@@ -11,7 +12,6 @@ import { renderTopLevelBlock } from './blocks'
 import { Cursor } from './cursor'
 import { CursorColorContext, MarkdownContext } from './markdown-context'
 import { NodeList } from './node-list'
-import { useStableCallback } from './use-stable-callback'
 
 /** Views are not recycled within one answer, so a longer one is revealed a page at a time. */
 const PAGE_LENGTH = 60_000
@@ -34,7 +34,8 @@ export const Markdown = memo(function Markdown(props: MarkdownProps): ReactEleme
   const theme = useTheme()
   const { fontScale } = useWindowDimensions()
   const onHighlightLayout = useStableCallback(props.onHighlightLayout)
-  const onShareCode = useStableCallback(props.onShareCode)
+  const shareCode = useStableCallback(props.onShareCode)
+  const onShareCode = props.onShareCode && shareCode
   const [parseIncrementally] = useState(createIncrementalParser)
   const [visibleLength, setVisibleLength] = useState(PAGE_LENGTH)
 

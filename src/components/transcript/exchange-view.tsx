@@ -33,7 +33,7 @@ export const ExchangeView = memo(function ExchangeView(props: ExchangeViewProps)
   const isReplyTarget = target?.messageId === reply.id
   const hasPassage = isReplyTarget && containsPassage(reply.text, target.passage)
   return (
-    <View style={styles.exchange}>
+    <View testID="exchange" style={styles.exchange}>
       {props.hasModelChanged && <ModelDivider model={reply} />}
       {props.isPromptShown && (
         <ScrollTarget onReady={isPromptTarget ? onTargetLayout : undefined}>

@@ -1,3 +1,4 @@
+import { createIncrementalParser } from './incremental-parser'
 import { parseMarkdown } from './parse-markdown'
 import { type Block, getCodeText, getInlineText } from './tree'
 
@@ -28,4 +29,9 @@ function joinBlockTexts(blocks: Block[]): string {
 /** Returns `text` without Markdown marks. Each block, item and row starts a line; math stays TeX. */
 export function convertToPlainText(text: string): string {
   return joinBlockTexts(parseMarkdown(text))
+}
+
+/** As `convertToPlainText`, for a text that may end mid-syntax: no half-typed mark remains. */
+export function convertOpeningToPlainText(opening: string): string {
+  return joinBlockTexts(createIncrementalParser()(opening, true))
 }

@@ -6,8 +6,7 @@ import {
   useImperativeHandle,
   useRef,
 } from 'react'
-import { ScrollView, StyleSheet } from 'react-native'
-import { useReducedMotion } from 'react-native-reanimated'
+import { AccessibilityInfo, ScrollView, StyleSheet } from 'react-native'
 
 import type { PassageLocation } from '@/hooks/use-passage-location'
 import type { ConversationDetail } from '@/services/conversations'
@@ -32,14 +31,17 @@ interface CompareColumnsProps {
 export function CompareColumns({ ref, ...props }: CompareColumnsProps): ReactElement {
   const { detail, layout, firstVisibleIndex, location, onScrollToIndex } = props
   const scrollViewRef = useRef<ScrollView>(null)
-  const isMotionReduced = useReducedMotion()
   const snapInterval = layout.columnWidth + COLUMN_GAP
 
   function scrollToIndex(index: number, animated: boolean): void {
     scrollViewRef.current?.scrollTo({ x: index * snapInterval, animated })
   }
   useImperativeHandle(ref, () => ({
-    scrollToColumn: (index) => scrollToIndex(index, !isMotionReduced),
+    scrollToColumn(index) {
+      void AccessibilityInfo.isReduceMotionEnabled().then((isReduced) =>
+        scrollToIndex(index, !isReduced),
+      )
+    },
   }))
 
   const restoreColumn = useEffectEvent(() => scrollToIndex(firstVisibleIndex, false))

@@ -11,7 +11,7 @@ import { Card } from '@/components/ui/card'
 import { ProviderLogo } from '@/components/ui/provider-logo'
 import { Touchable } from '@/components/ui/touchable'
 import type { Thread } from '@/domain/conversation'
-import { convertToPlainText } from '@/domain/markdown/plain-text'
+import { convertOpeningToPlainText, convertToPlainText } from '@/domain/markdown/plain-text'
 import { isPending, type Message } from '@/domain/message'
 import { listReplyNotes } from '@/domain/reply-notes'
 import { useReplyContent, useReplyState } from '@/hooks/use-live-reply'
@@ -33,7 +33,9 @@ interface OverviewCardProps {
 
 function ReplyPreview({ reply }: { reply: Message }): ReactElement | null {
   const opening = useReplyContent(reply, (content) => content.text.slice(0, PREVIEW_LENGTH))
-  const previewText = convertToPlainText(opening) || listReplyNotes(reply)[0]
+  const isWhole = !isPending(reply.status) && opening.length < PREVIEW_LENGTH
+  const plainText = isWhole ? convertToPlainText(opening) : convertOpeningToPlainText(opening)
+  const previewText = plainText || listReplyNotes(reply)[0]
   if (!previewText) return isPending(reply.status) ? <WaitingLines /> : null
   return (
     <AppText variant="compact" numberOfLines={2}>
