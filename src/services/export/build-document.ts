@@ -1,12 +1,15 @@
+import type { Cost } from '@/domain/cost'
 import type { ExportTarget } from '@/domain/export-target'
 import type { Message } from '@/domain/message'
 import { getModelName, isSameModel, type ModelInfo, type ModelRef } from '@/domain/model'
 import { formatQuantity } from '@/domain/number-format'
 import { PROVIDER_NAMES } from '@/domain/provider'
+import { findSourceReply } from '@/domain/synthesis-quotes'
 
 import type { ExportDocument, UnresolvedBlock } from './document-model'
 import type { ExportSource, SourceTurn } from './load-source'
 import { buildPromptBlocks, buildReplyBlocks } from './message-blocks'
+import { buildSynthesisBlocks } from './synthesis-blocks'
 import { buildUsageBlocks, type UsageEntry } from './usage-table'
 
 const DATE_FORMAT = new Intl.DateTimeFormat('en-US', {
@@ -49,23 +52,81 @@ function buildModelChangeBlocks(
 
 function buildTurnBlocks({ turns, models }: ExportSource): UnresolvedBlock[] {
   return turns.flatMap((sourceTurn, index) => {
-    const { turn, prompt, replies } = sourceTurn
+    const { turn, prompt, replies, synthesis } = sourceTurn
     return [
       ...buildPromptBlocks(prompt, turns.length > 1 ? `Prompt ${index + 1}` : 'Prompt'),
       ...replies.flatMap((reply) => [
         ...buildModelChangeBlocks(reply, turns[index - 1], models),
         ...buildReplyBlocks(reply, turn.preferredMessageId === reply.id, models),
       ]),
-      //SYNTHESIS
+      ...(synthesis ? buildSynthesisBlocks(synthesis, replies, models) : []),
     ]
   })
+}
+
+/** `recordedCost` is null unless `source` is the whole conversation. */
+function buildTranscriptBlocks(source: ExportSource, recordedCost: Cost | null): UnresolvedBlock[] {
+  return [
+    ...buildUsageBlocks(listUsageEntries(source), recordedCost),
+    ...buildInstructionBlocks(source),
+    ...buildTurnBlocks(source),
+  ]
+}
+
+/** The answers themselves are left out: the claims quote them, and the table lists them. */
+function buildSynthesisReportBlocks(source: ExportSource): UnresolvedBlock[] {
+  return source.turns.flatMap((sourceTurn): UnresolvedBlock[] => {
+    const { prompt, replies, synthesis } = sourceTurn
+    if (!synthesis) return []
+    const sourceReplies = synthesis.sources.flatMap((item) => findSourceReply(item, replies) ?? [])
+    const turns = [{ ...sourceTurn, replies: sourceReplies }]
+    return [
+      ...buildInstructionBlocks(source),
+      ...buildPromptBlocks(prompt, 'Prompt'),
+      ...buildSynthesisBlocks(synthesis, replies, source.models),
+      { type: 'heading', level: 2, text: 'Models, tokens and cost' },
+      ...buildUsageBlocks(listUsageEntries({ ...source, turns }), null),
+    ]
+  })
+}
+
+function buildContent(
+  source: ExportSource,
+  kind: ExportTarget['kind'],
+): Pick<ExportDocument<UnresolvedBlock>, 'category' | 'qualifier' | 'blocks'> {
+  const { conversation, threads, recordedCost } = source
+  switch (kind) {
+    case 'conversation':
+      return {
+        category:
+          conversation.mode === 'single' ? 'Chat' : `Comparison of ${threads.length} providers`,
+        qualifier: null,
+        blocks: buildTranscriptBlocks(source, recordedCost),
+      }
+    case 'thread': {
+      const providerName = threads.map((thread) => PROVIDER_NAMES[thread.providerId]).join()
+      const blocks = buildTranscriptBlocks(source, null)
+      return { category: `${providerName} thread`, qualifier: providerName, blocks }
+    }
+    case 'synthesis':
+      return {
+        category: 'Synthesis',
+        qualifier: 'Synthesis',
+        blocks: buildSynthesisReportBlocks(source),
+      }
+  }
 }
 
 function summarizeSource({ conversation, turns }: ExportSource, exportedAt: number): string {
   const startDate = DATE_FORMAT.format(turns[0]?.prompt.createdAt ?? conversation.createdAt)
   const exportDate = DATE_FORMAT.format(exportedAt)
-  const exportText = startDate === exportDate ? [] : [`Exported ${exportDate}`]
-  return [startDate, formatQuantity(turns.length, 'prompt'), ...exportText].join(' · ')
+  return [
+    startDate,
+    turns.length > 1 && formatQuantity(turns.length, 'prompt'),
+    exportDate !== startDate && `Exported ${exportDate}`,
+  ]
+    .filter(Boolean)
+    .join(' · ')
 }
 
 export function buildDocument(
@@ -73,22 +134,6 @@ export function buildDocument(
   kind: ExportTarget['kind'],
   exportedAt: number,
 ): ExportDocument<UnresolvedBlock> {
-  const { conversation, threads, recordedCost } = source
-  const header = {
-    title: conversation.title,
-    summary: summarizeSource(source, exportedAt),
-    exportedAt,
-  }
-  const blocks = [
-    ...buildUsageBlocks(listUsageEntries(source), kind === 'conversation' ? recordedCost : null),
-    ...buildInstructionBlocks(source),
-    ...buildTurnBlocks(source),
-  ]
-  if (kind === 'thread') {
-    const providerName = threads.map((thread) => PROVIDER_NAMES[thread.providerId]).join()
-    return { ...header, category: `${providerName} thread`, qualifier: providerName, blocks }
-  }
-  const category =
-    conversation.mode === 'single' ? 'Chat' : `Comparison of ${threads.length} providers`
-  return { ...header, category, qualifier: null, blocks }
+  const summary = summarizeSource(source, exportedAt)
+  return { title: source.conversation.title, summary, exportedAt, ...buildContent(source, kind) }
 }

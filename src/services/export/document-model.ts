@@ -40,13 +40,38 @@ export interface ImageBlock {
   dataUri: string
 }
 
-/** Every string is plain text, except the `source` of a `markdown` block. */
+export interface DocumentQuote {
+  /** Null if the quote is credited to none of the answers. */
+  providerId: ProviderId | null
+  modelName: string
+  text: string
+  /** Null for a verified quote. */
+  warning: string | null
+}
+
+export interface DocumentStatement {
+  /** One line of Markdown. */
+  source: string
+  /** One entry for each source answer: its provider if it has a verified quote, otherwise null. */
+  cells: (ProviderId | null)[]
+  quotes: DocumentQuote[]
+}
+
+export interface ClaimBlock {
+  type: 'claim'
+  statement: DocumentStatement
+  /** The sides of a disagreement. */
+  positions: DocumentStatement[]
+}
+
+/** Every string is plain text, except a `source`, which is Markdown. */
 export type DocumentBlock =
   | UserTextBlock
   | BylineBlock
   | NoteBlock
   | TableBlock
   | ImageBlock
+  | ClaimBlock
   | { type: 'heading'; level: 2 | 4; text: string }
   | { type: 'divider'; text: string }
   | { type: 'file'; fileName: string }

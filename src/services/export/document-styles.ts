@@ -37,7 +37,7 @@ h1, h2, h3, h4, h5, h6 { margin: 0; font-weight: 600; line-height: 1.3; }
   }
 }
 table { width: 100%; border-collapse: collapse; }
-tr, figure, .note, .math-display { break-inside: avoid; }
+tr, figure, .claim, .note, .math-display { break-inside: avoid; }
 th { font-weight: 600; }`
 
 const FRAME_STYLES = `
@@ -60,8 +60,8 @@ h4.section { margin: 14pt 0 6pt; font-size: 11pt; }
 .byline { margin: 18pt 0 8pt; }
 .byline-row { display: flex; flex-wrap: wrap; align-items: baseline; gap: 2pt 7pt; padding-bottom: 4pt; border-bottom: ${HAIRLINE}; }
 .name { font-size: 11.5pt; }
-.name::before { content: ''; display: inline-block; width: 7pt; height: 7pt; margin: 0 6pt 0.5pt 0; border-radius: 2pt; }
-${PROVIDER_IDS.map((id) => `.${id} .name::before { background: ${providerColors[id]}; }`).join('\n')}
+.name::before { content: ''; display: inline-block; width: 7pt; height: 7pt; margin: 0 6pt 0.5pt 0; border-radius: 2pt; background: var(--provider, ${colors.disabled}); }
+${PROVIDER_IDS.map((id) => `.${id} { --provider: ${providerColors[id]}; }`).join('\n')}
 .synthesis .name { font-size: 13pt; }
 .synthesis .name::before { content: none; }
 .synthesis .byline-row { padding-top: 8pt; border-bottom-color: ${colors.primary}; }
@@ -76,6 +76,22 @@ figure img { display: block; max-width: 100%; max-height: 220pt; border: ${HAIRL
 .note.warning { color: ${colors.warning}; }
 .note.danger { color: ${colors.danger}; }
 .divider { margin: 14pt 0 -8pt; color: ${colors.secondary}; font-size: 8pt; text-align: center; break-after: avoid; }`
+
+const CLAIM_STYLES = `
+.claim { margin-bottom: 6pt; padding: 8pt 11pt; border: ${HAIRLINE}; border-radius: 7pt; }
+.statement-row { display: flex; align-items: baseline; gap: 14pt; }
+.statement-text { flex: 1; min-width: 0; }
+.statement-text p { margin: 0; }
+.lead .statement-text { font-weight: 600; }
+.position { margin-top: 6pt; padding-top: 6pt; border-top: ${HAIRLINE}; }
+.cells { white-space: nowrap; }
+.cells i { display: inline-block; width: 7pt; height: 7pt; margin-left: 4pt; border-radius: 2pt; background: var(--provider); }
+.cells .empty { border: 0.75pt solid ${colors.disabled}; }
+.quote { display: flex; gap: 10pt; margin-top: 3pt; font-size: 8.5pt; line-height: 1.45; }
+.quote .name { flex: none; width: 108pt; font-size: inherit; }
+.quote .name::before { width: 5pt; height: 5pt; margin: 0 5pt 0.75pt 0; border-radius: 1.5pt; }
+.quote-body { flex: 1; min-width: 0; color: ${colors.secondary}; }
+.quote-warning { color: ${colors.warning}; font-weight: 500; }`
 
 // A cell breaks anywhere, so that no table outgrows the page. The minimum widths keep words whole.
 const ANSWER_STYLES = `
@@ -114,4 +130,4 @@ pre code { padding: 0; font: inherit; }
 .answer table:has(th:nth-child(9)) { font-size: 7pt; }
 .answer table:has(th:nth-child(16)) { table-layout: fixed; font-size: 5.5pt; }`
 
-export const DOCUMENT_STYLES = PAGE_STYLES + FRAME_STYLES + ANSWER_STYLES
+export const DOCUMENT_STYLES = PAGE_STYLES + FRAME_STYLES + CLAIM_STYLES + ANSWER_STYLES

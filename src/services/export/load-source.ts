@@ -1,11 +1,7 @@
-import {
-  findConversation,
-  findThread,
-  findTurn,
-  listThreads,
-} from '@/database/conversation-repository'
+import { findConversation, findThread, listThreads } from '@/database/conversation-repository'
 import type { Session } from '@/database/database'
 import { listThreadExchanges, listTurnExchanges } from '@/database/message-repository'
+import { findSynthesis, listSyntheses } from '@/database/synthesis-repository'
 import { sumConversationCost } from '@/database/usage-repository'
 import type { Conversation, Exchange, Thread, Turn } from '@/domain/conversation'
 import type { Cost } from '@/domain/cost'
@@ -40,6 +36,7 @@ interface TargetRows {
   conversationId: string
   threads: Thread[]
   exchanges: Exchange[]
+  syntheses: Synthesis[]
 }
 
 function requireRow<Row>(row: Row | undefined, target: ExportTarget): Row {
@@ -53,20 +50,24 @@ function requireRow<Row>(row: Row | undefined, target: ExportTarget): Row {
 async function readTargetRows(session: Session, target: ExportTarget): Promise<TargetRows> {
   switch (target.kind) {
     case 'conversation': {
-      const threads = await listThreads(session, target.conversationId)
+      const { conversationId } = target
+      const threads = await listThreads(session, conversationId)
       const exchanges: Exchange[][] = []
       for (const thread of threads) exchanges.push(await listThreadExchanges(session, thread))
-      return { conversationId: target.conversationId, threads, exchanges: exchanges.flat() }
+      const syntheses = await listSyntheses(session, conversationId)
+      return { conversationId, threads, exchanges: exchanges.flat(), syntheses }
     }
     case 'thread': {
       const thread = requireRow(await findThread(session, target.threadId), target)
       const exchanges = await listThreadExchanges(session, thread)
-      return { conversationId: thread.conversationId, threads: [thread], exchanges }
+      return { conversationId: thread.conversationId, threads: [thread], exchanges, syntheses: [] }
     }
     case 'synthesis': {
-      const { conversationId } = requireRow(await findTurn(session, target.turnId), target)
+      const synthesis = requireRow(await findSynthesis(session, target.turnId), target)
+      const { conversationId } = synthesis
       const threads = await listThreads(session, conversationId)
-      return { conversationId, threads, exchanges: await listTurnExchanges(session, target.turnId) }
+      const exchanges = await listTurnExchanges(session, target.turnId)
+      return { conversationId, threads, exchanges, syntheses: [synthesis] }
     }
   }
 }
@@ -79,10 +80,15 @@ function applyLiveReply(reply: Message, liveReply: LiveReply | undefined): Messa
     : currentReply
 }
 
-function groupByTurn(exchanges: Exchange[], liveReplies: Record<string, LiveReply>): SourceTurn[] {
+function groupByTurn(
+  { exchanges, syntheses }: TargetRows,
+  liveReplies: Record<string, LiveReply>,
+): SourceTurn[] {
+  const synthesesByTurnId = new Map(syntheses.map((row) => [row.promptGroupId, row]))
   const turnsById = new Map<string, SourceTurn>()
   for (const { turn, prompt, reply } of exchanges) {
-    const sourceTurn = turnsById.get(turn.id) ?? { turn, prompt, replies: [], synthesis: undefined }
+    const synthesis = synthesesByTurnId.get(turn.id)
+    const sourceTurn = turnsById.get(turn.id) ?? { turn, prompt, replies: [], synthesis }
     sourceTurn.replies.push(applyLiveReply(reply, liveReplies[reply.id]))
     turnsById.set(turn.id, sourceTurn)
   }
@@ -96,10 +102,10 @@ export async function loadExportSource(
 ): Promise<ExportSource> {
   const models = await loadModels(services)
   return services.database.read(async (session) => {
-    const { conversationId, threads, exchanges } = await readTargetRows(session, target)
+    const rows = await readTargetRows(session, target)
+    const { conversationId, threads } = rows
     const conversation = requireRow(await findConversation(session, conversationId), target)
-    const turns = groupByTurn(exchanges, services.liveReplies.getState())
-    //SYNTHESES
+    const turns = groupByTurn(rows, services.liveReplies.getState())
     const recordedCost = await sumConversationCost(session, conversationId)
     return { conversation, threads, turns, recordedCost, models }
   })

@@ -59,7 +59,7 @@ export function buildReplyBlocks(
       type: 'byline',
       providerId: reply.providerId,
       name: getModelName(models, reply),
-      badge: isPreferred ? 'Best answer' : null,
+      badge: isPreferred ? 'Picked as best' : null,
       detail: [PROVIDER_NAMES[reply.providerId], ...listFigureTexts(reply)].join(' · '),
     },
     { type: 'markdown', source: reply.text },

@@ -1,7 +1,15 @@
 import { renderMarkdownHtml } from '@/domain/markdown/render-html'
 import { escapeHtml } from '@/domain/markdown/tokenizer'
 
-import type { BylineBlock, DocumentBlock, ExportDocument, TableBlock } from './document-model'
+import type {
+  BylineBlock,
+  ClaimBlock,
+  DocumentBlock,
+  DocumentQuote,
+  DocumentStatement,
+  ExportDocument,
+  TableBlock,
+} from './document-model'
 import { DOCUMENT_STYLES } from './document-styles'
 
 const CONTENT_SECURITY_POLICY = "default-src 'none'; img-src data:; style-src 'unsafe-inline'"
@@ -28,6 +36,35 @@ function renderTable({ header, rows, total }: TableBlock): string {
   return `<table class="usage"><thead>${renderRow(header, 'th')}</thead><tbody>${body}${totalRow}</tbody></table>`
 }
 
+function renderQuote({ providerId, modelName, text, warning }: DocumentQuote): string {
+  const warningHtml = warning ? renderText('div', 'quote-warning', warning) : ''
+  return (
+    `<div class="quote ${providerId ?? ''}">${renderText('div', 'name', modelName)}` +
+    `<div class="quote-body">${renderText('div', 'quote-text', `“${text}”`)}${warningHtml}</div></div>`
+  )
+}
+
+async function renderStatement(
+  { source, cells, quotes }: DocumentStatement,
+  className: string,
+): Promise<string> {
+  const cellsHtml = cells.map((providerId) => `<i class="${providerId ?? 'empty'}"></i>`).join('')
+  return (
+    `<div class="statement ${className}"><div class="statement-row">` +
+    `<div class="statement-text">${await renderMarkdownHtml(source)}</div>` +
+    (quotes.length > 0 ? `<div class="cells">${cellsHtml}</div>` : '') +
+    `</div>${quotes.map(renderQuote).join('')}</div>`
+  )
+}
+
+async function renderClaim({ statement, positions }: ClaimBlock): Promise<string> {
+  const statements = await Promise.all([
+    renderStatement(statement, 'lead'),
+    ...positions.map((position) => renderStatement(position, 'position')),
+  ])
+  return `<div class="claim">${statements.join('')}</div>`
+}
+
 async function renderBlock(block: DocumentBlock): Promise<string> {
   switch (block.type) {
     case 'heading':
@@ -49,6 +86,8 @@ async function renderBlock(block: DocumentBlock): Promise<string> {
       return renderText('p', `note ${block.tone}`, block.text)
     case 'divider':
       return renderText('p', 'divider', block.text)
+    case 'claim':
+      return renderClaim(block)
     case 'table':
       return renderTable(block)
   }

@@ -1,17 +1,11 @@
-import { tokenizeMarkdown } from '@/domain/markdown/tokenizer'
-
-import type { DocumentBlock, ExportDocument, TableBlock } from './document-model'
-
-const INLINE_SYNTAX = /[\\`*_[\]<>|~#$]|&(?=#?\w+;)/g
-const LINE_START_SYNTAX = /^(\s*\d*)([-+=]|(?<=\d)[.)])/
-
-/** Returns one line of Markdown that renders as `text`. */
-function escapeLine(text: string): string {
-  return text
-    .replace(/\s*[\r\n]+/g, ' ')
-    .replace(INLINE_SYNTAX, '\\$&')
-    .replace(LINE_START_SYNTAX, '$1\\$2')
-}
+import type {
+  ClaimBlock,
+  DocumentBlock,
+  DocumentStatement,
+  ExportDocument,
+  TableBlock,
+} from './document-model'
+import { closeOpenFence, escapeLine } from './markdown-source'
 
 function renderQuote(text: string): string {
   const lines = text.split(/\r\n?|\n/).map((line) => {
@@ -24,10 +18,17 @@ function renderQuote(text: string): string {
   return lines.join('  \n')
 }
 
-/** An answer that ends inside a code fence would turn the rest of the document into code. */
-function closeOpenFence(source: string): string {
-  const lastToken = tokenizeMarkdown(`${source}\n\nend`).tokens.at(-1)
-  return lastToken?.type === 'fence' ? `${source}\n${lastToken.markup}` : source
+function listStatementLines({ source, quotes }: DocumentStatement): string[] {
+  const quoteLines = quotes.map(({ modelName, text, warning }) => {
+    const status = warning ? ` (${escapeLine(warning)})` : ''
+    return `  - **${escapeLine(modelName)}:** “${escapeLine(text)}”${status}`
+  })
+  return [`- ${source}`, ...quoteLines]
+}
+
+function renderClaim({ statement, positions }: ClaimBlock): string {
+  const positionLines = positions.flatMap(listStatementLines).map((line) => `  ${line}`)
+  return [...listStatementLines(statement), ...positionLines].join('\n')
 }
 
 function renderTable({ header, rows, total }: TableBlock): string {
@@ -66,6 +67,8 @@ function renderBlock(block: DocumentBlock, index: number): string {
     case 'note':
     case 'divider':
       return `*${escapeLine(block.text)}*`
+    case 'claim':
+      return renderClaim(block)
     case 'table':
       return renderTable(block)
   }
