@@ -1,6 +1,7 @@
 import { normalizeSearchText } from '@/domain/search-text'
 import type { ChatRequest, ContentPart } from '@/providers/chat-provider'
 
+import { composeSynthesis } from './fake-synthesis'
 import { PROMPTS, SCRIPTED_ANSWERS } from './scripted-answers'
 
 export interface ReplyScript {
@@ -19,9 +20,11 @@ function describeFiles(parts: readonly ContentPart[]): string[] {
   })
 }
 
-export function composeReply({ model, messages }: ChatRequest): ReplyScript {
+export function composeReply({ model, messages, jsonSchema }: ChatRequest): ReplyScript {
   const parts = messages.at(-1)?.parts ?? []
   const promptText = parts.findLast((part) => part.type === 'text')?.text ?? ''
+  if (jsonSchema) return { text: composeSynthesis(promptText), reasoningText: '' }
+
   const script = SCRIPTED_ANSWERS.find(
     ({ prompt }) => normalizePrompt(prompt) === normalizePrompt(promptText),
   )

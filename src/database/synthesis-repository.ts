@@ -1,9 +1,9 @@
-import { eq } from 'drizzle-orm'
+import { and, count, eq, sql } from 'drizzle-orm'
 
 import type { Synthesis } from '@/domain/synthesis'
 
 import type { Session } from './database'
-import { syntheses } from './schema'
+import { messages, syntheses, turns } from './schema'
 
 export function findSynthesis(session: Session, turnId: string): Promise<Synthesis | undefined> {
   return session.select().from(syntheses).where(eq(syntheses.promptGroupId, turnId)).get()
@@ -17,15 +17,28 @@ export function listSyntheses(session: Session, conversationId: string): Promise
     .orderBy(syntheses.createdAt)
 }
 
-export async function listSynthesisedTurnIds(
+export interface SynthesisAvailability {
+  turnId: string
+  doneReplyCount: number
+  hasSynthesis: boolean
+}
+
+/** Resolves to one entry for each turn of the conversation, without reading any text. */
+export function listSynthesisAvailability(
   session: Session,
   conversationId: string,
-): Promise<string[]> {
-  const rows = await session
-    .select({ turnId: syntheses.promptGroupId })
-    .from(syntheses)
-    .where(eq(syntheses.conversationId, conversationId))
-  return rows.map((row) => row.turnId)
+): Promise<SynthesisAvailability[]> {
+  return session
+    .select({
+      turnId: turns.id,
+      doneReplyCount: sql<number>`sum(${messages.status} = 'done')`,
+      hasSynthesis: count(syntheses.id).mapWith(Boolean),
+    })
+    .from(turns)
+    .innerJoin(messages, eq(messages.promptGroupId, turns.id))
+    .leftJoin(syntheses, eq(syntheses.promptGroupId, turns.id))
+    .where(and(eq(turns.conversationId, conversationId), eq(messages.role, 'assistant')))
+    .groupBy(turns.id)
 }
 
 /** Replaces the earlier synthesis of the same turn, if there is one. */

@@ -39,7 +39,7 @@ export interface ClaimSection {
   emptyText: string
 }
 
-const SECTION_LABELS: Pick<ClaimSection, 'key' | 'title' | 'emptyText'>[] = [
+export const SECTION_LABELS: Pick<ClaimSection, 'key' | 'title' | 'emptyText'>[] = [
   { key: 'consensus', title: 'Consensus', emptyText: 'No common ground was found.' },
   { key: 'disagreements', title: 'Disagreements', emptyText: 'No disagreements were found.' },
   { key: 'uniqueClaims', title: 'Unique claims', emptyText: 'No unique claims were found.' },

@@ -1,6 +1,8 @@
 import type { Cost } from './cost'
 import type { ModelRef } from './model'
 
+export const MIN_SOURCE_COUNT = 2
+
 export interface SynthesisSections {
   consensus: string
   disagreements: string

@@ -2,13 +2,17 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { AppText } from '@/components/ui/app-text'
+import { Button } from '@/components/ui/button'
 import { formatCost, sumCosts } from '@/domain/cost'
 import { isPending } from '@/domain/message'
 import { useReplyStates } from '@/hooks/use-live-reply'
 import type { ConversationDetail } from '@/services/conversations'
 import { MAX_CHROME_FONT_SCALE, MAX_READING_WIDTH, spacing } from '@/theme/tokens'
 
+import { useSynthesisAction } from './use-synthesis-action'
+
 export function CompareFooter({ detail }: { detail: ConversationDetail }): ReactElement {
+  const synthesisAction = useSynthesisAction(detail.latestTurn)
   const storedReplies = detail.latestExchanges.map((exchange) => exchange.reply)
   const replies = useReplyStates(storedReplies)
   // A reply has its usage record, and so its part of `totalCost`, only once its row has ended.
@@ -33,6 +37,7 @@ export function CompareFooter({ detail }: { detail: ConversationDetail }): React
           {unpricedCount > 0 && ` · ${unpricedCount} with no known price`}
         </AppText>
       </View>
+      <Button {...synthesisAction} style={styles.button} />
     </View>
   )
 }
@@ -49,4 +54,5 @@ const styles = StyleSheet.create({
     width: '100%',
   },
   totals: { flex: 1 },
+  button: { maxWidth: '64%' },
 })

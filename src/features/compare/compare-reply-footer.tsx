@@ -6,10 +6,28 @@ import { ReplyButtons } from '@/components/message/reply-buttons'
 import { ReplyFigures } from '@/components/message/reply-figures'
 import { StatusChip } from '@/components/message/status-chip'
 import type { ReplyFooterProps } from '@/components/transcript/exchange-view'
+import { Button } from '@/components/ui/button'
 import { TextButton } from '@/components/ui/text-button'
+import type { Turn } from '@/domain/conversation'
 import { useActionRunner } from '@/hooks/use-action-runner'
 import { togglePreferredReply } from '@/services/conversations'
 import { spacing } from '@/theme/tokens'
+
+import { useSynthesisAction } from './use-synthesis-action'
+
+function EarlierSynthesisButton({ turn }: { turn: Turn }): ReactElement | null {
+  const action = useSynthesisAction(turn)
+  if (action.disabled) return null
+  return (
+    <Button
+      {...action}
+      aria-label={`${action.label} for prompt ${turn.position + 1}`}
+      variant="secondary"
+      size="small"
+      style={styles.synthesis}
+    />
+  )
+}
 
 /** The latest reply's status and figures are in the column's header and footer instead. */
 export function CompareReplyFooter({ exchange, isLatest }: ReplyFooterProps): ReactElement {
@@ -36,6 +54,7 @@ export function CompareReplyFooter({ exchange, isLatest }: ReplyFooterProps): Re
           <ReplyFigures reply={reply} layout="spread" style={styles.figures} />
         </View>
       )}
+      {!isLatest && <EarlierSynthesisButton turn={turn} />}
     </View>
   )
 }
@@ -44,4 +63,5 @@ const styles = StyleSheet.create({
   row: { alignItems: 'center', flexDirection: 'row', gap: spacing.md },
   summary: { marginBottom: spacing.xs },
   figures: { flex: 1 },
+  synthesis: { alignSelf: 'flex-start', marginBottom: spacing.sm },
 })

@@ -7,6 +7,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller'
 
 import { BudgetRow } from '@/components/budget/budget-row'
 import { PricingRow } from '@/components/pricing/pricing-row'
+import { SynthesisModelRow } from '@/components/synthesis/synthesis-model-row'
 import { Banner } from '@/components/ui/banner'
 import { ListRow } from '@/components/ui/list-row'
 import { RowGroup } from '@/components/ui/row-group'
@@ -45,6 +46,7 @@ export function SettingsScreen(): ReactElement {
           ))}
         </View>
         <RowGroup>
+          <SynthesisModelRow />
           <PricingRow />
           <BudgetRow />
           <ListRow label="About" icon={Info} value="" onPress={() => router.navigate('/about')} />

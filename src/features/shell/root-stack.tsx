@@ -11,7 +11,13 @@ export function RootStack(): ReactElement {
   const navigationColors = { ...baseTheme.colors, background: colors.background, card: colors.card }
   return (
     <ThemeProvider value={{ ...baseTheme, colors: navigationColors }}>
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen
+          name="synthesis/[turnId]"
+          options={{ presentation: 'modal', animation: 'slide_from_bottom' }}
+        />
+      </Stack>
       <NoticeToast />
     </ThemeProvider>
   )

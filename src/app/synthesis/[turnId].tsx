@@ -1,0 +1,1 @@
+export { SynthesisScreen as default } from '@/features/synthesis/synthesis-screen'

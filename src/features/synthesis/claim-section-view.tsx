@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { Markdown } from '@/components/markdown/markdown'
+import { RenderBoundary } from '@/components/message/render-boundary'
+import { AppText } from '@/components/ui/app-text'
+import { Card } from '@/components/ui/card'
+import { RowGroup } from '@/components/ui/row-group'
+import type { ClaimSection } from '@/domain/synthesis-claims'
+import { spacing } from '@/theme/tokens'
+
+import { ClaimRow, type EvidenceProps } from './claim-row'
+import { SectionHeading } from './section-heading'
+
+export function ClaimSectionView(props: EvidenceProps & { section: ClaimSection }): ReactElement {
+  const { section, ...evidence } = props
+  const { claims, markdown } = section
+  return (
+    <View testID={`section-${section.key}`}>
+      <SectionHeading section={section}>
+        {claims.length > 0 && (
+          <AppText variant="compact" color="secondary">
+            {claims.length}
+          </AppText>
+        )}
+      </SectionHeading>
+      <RenderBoundary text={markdown}>
+        {claims.length > 0 ? (
+          <RowGroup>
+            {claims.map((claim, index) => (
+              <ClaimRow key={index} claim={claim} {...evidence} />
+            ))}
+          </RowGroup>
+        ) : (
+          <Card style={styles.prose}>
+            {markdown === '' ? (
+              <AppText variant="compact" color="secondary">
+                {section.emptyText}
+              </AppText>
+            ) : (
+              <Markdown text={markdown} isStreaming={false} />
+            )}
+          </Card>
+        )}
+      </RenderBoundary>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  prose: { paddingHorizontal: spacing.md + 2, paddingVertical: spacing.md },
+})
