@@ -3,6 +3,10 @@ import { randomUUID } from 'expo-crypto'
 
 import { deviceAppStateMonitor } from '@/platform/app-state-monitor'
 import { deviceDocumentWriter } from '@/platform/document-writer'
+import { deviceFilePicker } from '@/platform/file-picker'
+import { createImageConverter } from '@/platform/image-converter'
+import { deviceSourceFiles } from '@/platform/source-files'
+import { deviceSystemSettings } from '@/platform/system-settings'
 import { deviceFileStorage } from '@/platform/file-storage'
 import { deviceKeychain } from '@/platform/keychain'
 import { deviceNetworkMonitor } from '@/platform/network-monitor'
@@ -19,8 +23,12 @@ export function createDeviceDependencies(): AppDependencies {
     keychain: deviceKeychain,
     settingsStorage: deviceSettingsStorage,
     fileStorage: deviceFileStorage,
+    filePicker: deviceFilePicker,
+    sourceFiles: deviceSourceFiles,
+    imageConverter: createImageConverter(deviceSourceFiles),
     documentWriter: deviceDocumentWriter,
     shareSheet: deviceShareSheet,
+    systemSettings: deviceSystemSettings,
     networkMonitor: deviceNetworkMonitor,
     appStateMonitor: deviceAppStateMonitor,
     wakeLock: deviceWakeLock,

@@ -1,9 +1,11 @@
+import { createImageConverter } from '@/platform/image-converter'
 import { createChatProvider } from '@/providers/create-chat-provider'
 import type { AppDependencies } from '@/services/app-dependencies'
 
 import { browserDocumentWriter } from './browser-document-writer'
 import { browserFileStorage, loadBrowserFiles } from './browser-file-storage'
 import { browserShareSheet } from './browser-share-sheet'
+import { browserSourceFiles } from './browser-source-files'
 import { installBrowserStyles } from './browser-styles'
 
 /** Anthropic answers a browser's cross-origin request only if it carries this header. */
@@ -28,6 +30,11 @@ export function addBrowserStandIns(dependencies: AppDependencies): AppDependenci
       deleteItem: async (name) => localStorage.removeItem(name),
     },
     fileStorage: browserFileStorage,
+    sourceFiles: browserSourceFiles,
+    imageConverter: createImageConverter(browserSourceFiles),
+    systemSettings: {
+      openAppPage: async () => alert('A phone opens its settings for Juxta here.'),
+    },
     documentWriter: browserDocumentWriter,
     shareSheet: browserShareSheet,
     createChatProvider: (providerId, apiKey) =>

@@ -1,3 +1,5 @@
+import { fromBase64, toBase64 } from '@exodus/bytes/base64.js'
+
 import type { FileStorage } from '@/platform/file-storage'
 
 const CACHE_NAME = 'documents'
@@ -13,24 +15,43 @@ export async function loadBrowserFiles(): Promise<void> {
   }
 }
 
+function listPaths(directory: string): string[] {
+  return [...files.keys()].filter((path) => path.startsWith(`${directory}/`))
+}
+
+async function readBase64(path: string): Promise<string> {
+  const base64 = files.get(path)
+  if (base64 === undefined) throw new Error(`no file exists at path ${path}`)
+  return base64
+}
+
+async function writeBase64(path: string, base64: string): Promise<number> {
+  const cache = await caches.open(CACHE_NAME)
+  await cache.put(`/${path}`, new Response(base64))
+  files.set(path, base64)
+  return atob(base64).length
+}
+
+async function deleteFile(path: string): Promise<void> {
+  files.delete(path)
+  const cache = await caches.open(CACHE_NAME)
+  await cache.delete(`/${path}`)
+}
+
 export const browserFileStorage: FileStorage = {
   getUri: (path) => `data:image/jpeg;base64,${files.get(path) ?? ''}`,
-  async readBase64(path) {
-    const base64 = files.get(path)
-    if (base64 === undefined) throw new Error(`no file exists at path ${path}`)
-    return base64
+  readBase64,
+  readBytes: async (path) => fromBase64(await readBase64(path)),
+  writeBase64,
+  writeBytes: async (path, bytes) => void (await writeBase64(path, toBase64(bytes))),
+  async listDirectory(directory) {
+    const names = listPaths(directory).map((path) =>
+      path.slice(directory.length + 1).replace(/\/.*/, ''),
+    )
+    return [...new Set(names)]
   },
-  async writeBase64(path, base64) {
-    const cache = await caches.open(CACHE_NAME)
-    await cache.put(`/${path}`, new Response(base64))
-    files.set(path, base64)
-    return atob(base64).length
-  },
+  deleteFile,
   async deleteDirectory(directory) {
-    const cache = await caches.open(CACHE_NAME)
-    for (const path of [...files.keys()].filter((name) => name.startsWith(`${directory}/`))) {
-      await cache.delete(`/${path}`)
-      files.delete(path)
-    }
+    await Promise.all(listPaths(directory).map(deleteFile))
   },
 }

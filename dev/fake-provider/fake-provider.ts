@@ -3,6 +3,7 @@ import { RequestError } from '@/domain/request-error'
 import { estimateTokenCount, type ReportedUsage } from '@/domain/token-usage'
 import type { ChatProvider, ChatRequest, StreamEvent } from '@/providers/chat-provider'
 
+import { composeImageEvents } from './fake-image'
 import { listFakeModels } from './fake-models'
 import { composeReply, type ReplyScript } from './reply-script'
 import { TEST_KEYS } from './test-keys'
@@ -18,6 +19,7 @@ const PACES: Record<ProviderId, { firstChunkMs: number; chunkMs: number }> = {
 }
 
 const MODEL_LIST_DELAY_MS = 400
+const IMAGE_DELAY_MS = 3000
 const RETRY_AFTER_SECONDS = 12
 const MESSAGE_OVERHEAD_TOKENS = 8
 const ATTACHMENT_TOKENS = 1100
@@ -58,6 +60,25 @@ export function createFakeProvider(
   sleep: Sleep = sleepInRealTime,
 ): ChatProvider {
   const pace = PACES[providerId]
+
+  async function waitForResponse({ signal }: ChatRequest): Promise<void> {
+    await sleep(pace.firstChunkMs)
+    assertKeyAccepted(apiKey)
+    if (apiKey === TEST_KEYS.rateLimited) {
+      throw new RequestError('rate_limited', '', RETRY_AFTER_SECONDS)
+    }
+    if (apiKey === TEST_KEYS.timeout) {
+      await new Promise((resolve) => signal.addEventListener('abort', resolve))
+    }
+  }
+
+  async function generateImage(request: ChatRequest): Promise<StreamEvent[]> {
+    await waitForResponse(request)
+    await sleep(IMAGE_DELAY_MS)
+    if (apiKey === TEST_KEYS.droppedConnection) throw new RequestError('network')
+    return composeImageEvents(request)
+  }
+
   return {
     async listModels() {
       await sleep(MODEL_LIST_DELAY_MS)
@@ -65,15 +86,14 @@ export function createFakeProvider(
       return listFakeModels(providerId)
     },
 
+    generateImage,
+
     async *stream(request) {
-      await sleep(pace.firstChunkMs)
-      assertKeyAccepted(apiKey)
-      if (apiKey === TEST_KEYS.rateLimited) {
-        throw new RequestError('rate_limited', '', RETRY_AFTER_SECONDS)
+      if (request.model.supportsImagesOut) {
+        yield await generateImage(request)
+        return
       }
-      if (apiKey === TEST_KEYS.timeout) {
-        await new Promise((resolve) => request.signal.addEventListener('abort', resolve))
-      }
+      await waitForResponse(request)
 
       const script = composeReply(request)
       const events = [

@@ -8,3 +8,10 @@ export const MIN_COMPARE_PROVIDER_COUNT = 2
 
 export const STREAM_TIMEOUT_MS = 60_000
 export const IMAGE_TIMEOUT_MS = 180_000
+
+export const MAX_ATTACHMENT_COUNT = 5
+export const MAX_DOCUMENT_BYTES = 10 * BYTES_PER_MEGABYTE
+export const MAX_SOURCE_IMAGE_BYTES = 100 * BYTES_PER_MEGABYTE
+export const MAX_STORED_IMAGE_BYTES = 5 * BYTES_PER_MEGABYTE
+/** In pixels, on the longest side. */
+export const MAX_IMAGE_DIMENSION = 2048

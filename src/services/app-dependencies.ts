@@ -1,6 +1,10 @@
 import type { ProviderId } from '@/domain/provider'
 import type { AppStateMonitor } from '@/platform/app-state-monitor'
 import type { DocumentWriter } from '@/platform/document-writer'
+import type { FilePicker } from '@/platform/file-picker'
+import type { ImageConverter } from '@/platform/image-converter'
+import type { SourceFiles } from '@/platform/source-files'
+import type { SystemSettings } from '@/platform/system-settings'
 import type { FileStorage } from '@/platform/file-storage'
 import type { Keychain } from '@/platform/keychain'
 import type { NetworkMonitor } from '@/platform/network-monitor'
@@ -16,8 +20,12 @@ export interface AppDependencies {
   keychain: Keychain
   settingsStorage: SettingsStorage
   fileStorage: FileStorage
+  filePicker: FilePicker
+  sourceFiles: SourceFiles
+  imageConverter: ImageConverter
   documentWriter: DocumentWriter
   shareSheet: ShareSheet
+  systemSettings: SystemSettings
   networkMonitor: NetworkMonitor
   appStateMonitor: AppStateMonitor
   wakeLock: WakeLock

@@ -6,6 +6,7 @@ import { openDatabase } from '@/database/database'
 
 import { forgetMissingKeys } from './api-keys'
 import type { AppDependencies } from './app-dependencies'
+import { createAttachmentState } from './attachments/attachment-state'
 import { loadDrafts } from './drafts'
 import { recoverInterruptedReplies } from './generation/recovery'
 import { loadModels, refreshStaleModels } from './model-catalog'
@@ -54,6 +55,7 @@ export async function createServices(dependencies: AppDependencies): Promise<Ser
     tasks: createStore<readonly Task[]>(() => []),
     liveReplies: createStore(() => ({})),
     drafts: createStore(() => drafts),
+    attachments: createAttachmentState(),
     notice: createStore<Notice | null>(() => null),
   }
   await loadModels(services)

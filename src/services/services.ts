@@ -8,6 +8,7 @@ import type { Message } from '@/domain/message'
 import type { Settings } from '@/domain/settings'
 
 import type { AppDependencies } from './app-dependencies'
+import type { AttachmentState } from './attachments/attachment-state'
 
 export interface DeviceState {
   isOnline: boolean
@@ -18,7 +19,7 @@ export interface DeviceState {
 export interface Task {
   id: string
   conversationId: string
-  kind: 'reply' | 'synthesis'
+  kind: 'reply' | 'synthesis' | 'import'
   stopController: AbortController
   /** Resolves, and never rejects, once the task has stored its result. */
   completion: Promise<void>
@@ -32,6 +33,8 @@ export interface LiveReply {
   state: Partial<Message>
   /** Present if the final write failed: repeats that write. */
   retrySave?: () => Promise<void>
+  /** Present with `retrySave`: the data URIs of the generated images, keyed by attachment id. */
+  unsavedImageUris?: Record<string, string>
 }
 
 /** A short message that the app shows above every screen. */
@@ -52,5 +55,6 @@ export interface Services {
   liveReplies: StoreApi<Record<string, LiveReply>>
   /** Keyed by conversation id. */
   drafts: StoreApi<Record<string, Draft>>
+  attachments: AttachmentState
   notice: StoreApi<Notice | null>
 }

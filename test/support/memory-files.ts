@@ -2,20 +2,36 @@ import type { FileStorage } from '@/platform/file-storage'
 
 export function createMemoryFiles() {
   const files = new Map<string, Buffer>()
+
+  function readFile(path: string) {
+    const content = files.get(path)
+    if (!content) throw new Error(`no file exists at path ${path}`)
+    return content
+  }
+
+  function listPaths(directory: string) {
+    return [...files.keys()].filter((path) => path.startsWith(`${directory}/`))
+  }
+
   const fileStorage: FileStorage = {
     getUri: (path) => `file:///documents/${path}`,
-    async readBase64(path) {
-      const content = files.get(path)
-      if (!content) throw new Error(`no file exists at path ${path}`)
-      return content.toString('base64')
-    },
+    readBase64: async (path) => readFile(path).toString('base64'),
+    readBytes: async (path) => new Uint8Array(readFile(path)),
     async writeBase64(path, base64) {
       const content = Buffer.from(base64, 'base64')
       files.set(path, content)
       return content.length
     },
+    writeBytes: async (path, bytes) => void files.set(path, Buffer.from(bytes)),
+    async listDirectory(directory) {
+      const names = listPaths(directory).map((path) =>
+        path.slice(directory.length + 1).replace(/\/.*/, ''),
+      )
+      return [...new Set(names)]
+    },
+    deleteFile: async (path) => void files.delete(path),
     async deleteDirectory(directory) {
-      for (const path of files.keys()) if (path.startsWith(`${directory}/`)) files.delete(path)
+      for (const path of listPaths(directory)) files.delete(path)
     },
   }
   return { files, fileStorage }

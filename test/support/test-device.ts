@@ -7,6 +7,7 @@ import type { AppDependencies } from '@/services/app-dependencies'
 import { createFakeProvider } from '../../dev/fake-provider/fake-provider'
 import { createMemoryDocuments } from './memory-documents'
 import { createMemoryFiles } from './memory-files'
+import { createMemoryPickers } from './memory-pickers'
 import { openTestConnection } from './sqlite-connection'
 
 export type TestDevice = ReturnType<typeof createTestDevice>
@@ -42,6 +43,7 @@ export function createTestDevice(overrides: Partial<AppDependencies> = {}) {
   const settingsItems = new Map<string, string>()
   const { files, fileStorage } = createMemoryFiles()
   const { sharedItems, documentWriter, shareSheet } = createMemoryDocuments()
+  const { dependencies: pickerDependencies, ...pickerControls } = createMemoryPickers()
   const networkMonitor = createMonitor()
   const appStateMonitor = createMonitor()
   const requests: ChatRequest[] = []
@@ -52,6 +54,8 @@ export function createTestDevice(overrides: Partial<AppDependencies> = {}) {
     keychain: createMemoryStorage(keychainItems),
     settingsStorage: createMemoryStorage(settingsItems),
     fileStorage,
+    ...pickerDependencies,
+    systemSettings: { openAppPage: async () => undefined },
     documentWriter,
     shareSheet,
     networkMonitor,
@@ -78,6 +82,7 @@ export function createTestDevice(overrides: Partial<AppDependencies> = {}) {
     keychainItems,
     settingsItems,
     files,
+    ...pickerControls,
     sharedItems,
     /** Every streaming request, in the order of sending. */
     requests,

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, TextInput, View } from 'react-native'
 
+import { AttachButton } from '@/components/attachments/attach-button'
+import { AttachmentList } from '@/components/attachments/attachment-list'
 import type { DraftTarget } from '@/domain/conversation'
 import { hasContent } from '@/domain/history'
 import type { ModelRef } from '@/domain/model'
@@ -9,11 +11,14 @@ import { useDraft, useDraftAutosave } from '@/hooks/use-draft'
 import { useIsOnline } from '@/hooks/use-is-online'
 import { useIsReplying } from '@/hooks/use-is-replying'
 import { useServices } from '@/hooks/use-services'
+import { cancelImport, removeAttachment } from '@/services/attachments/draft-attachments'
 import { editDraft } from '@/services/drafts'
 import { stopReplies } from '@/services/generation/submit-prompt'
 import { MAX_READING_WIDTH, MIN_TOUCH_SIZE, spacing, typography } from '@/theme/tokens'
 import { useTheme } from '@/theme/use-theme'
 
+import { AttachmentBanners } from './attachment-banners'
+import { useDraftAttachments } from './use-draft-attachments'
 import { BudgetQuestion } from './budget-question'
 import { ComposerBanners } from './composer-banners'
 import { EstimateButton } from './estimate-button'
@@ -38,39 +43,51 @@ export function Composer({ target, recipients, placeholder }: ComposerProps): Re
   const isOnline = useIsOnline()
   const isReplying = useIsReplying(conversationId)
   const draft = useDraft(target)
+  const { imports, warning } = useDraftAttachments(draft, recipients)
   const estimates = useReplyEstimates(draft, recipients)
   const submission = usePromptSubmission(target, recipients)
   useDraftAutosave(conversationId)
 
   const hasRecipient = recipients.length > 0
-  const isEstimateShown = hasContent(draft) && !isReplying && estimates.length > 0
+  const isSendable = hasContent(draft) && imports.length === 0 && !warning?.isBlocking
+  const isEstimateShown = isSendable && !isReplying && estimates.length > 0
   return (
     <View style={styles.composer}>
       <ComposerBanners isOnline={isOnline} hasRecipient={hasRecipient} />
+      <AttachmentBanners conversationId={conversationId} warningText={warning?.text} />
       <View style={[styles.field, { backgroundColor: colors.card, borderColor: colors.separator }]}>
-        <TextInput
-          aria-label="Prompt"
-          multiline
-          placeholder={placeholder}
-          placeholderTextColor={colors.secondary}
-          keyboardAppearance={isDark ? 'dark' : 'light'}
-          value={draft.text}
-          onChangeText={(text) => editDraft(services, target, { text })}
-          style={[styles.input, { color: colors.primary }]}
+        <AttachmentList
+          attachments={draft.attachments}
+          imports={imports}
+          onRemove={(attachment) => runAction(() => removeAttachment(services, target, attachment))}
+          onCancel={({ id }) => runAction(() => cancelImport(services, id))}
         />
-        {isEstimateShown && <EstimateButton estimates={estimates} />}
-        {isReplying ? (
-          <SendButton
-            action="stop"
-            onPress={() => runAction(() => stopReplies(services, conversationId))}
+        <View style={styles.inputRow}>
+          <AttachButton target={target} />
+          <TextInput
+            aria-label="Prompt"
+            multiline
+            placeholder={placeholder}
+            placeholderTextColor={colors.secondary}
+            keyboardAppearance={isDark ? 'dark' : 'light'}
+            value={draft.text}
+            onChangeText={(text) => editDraft(services, target, { text })}
+            style={[styles.input, { color: colors.primary }]}
           />
-        ) : (
-          <SendButton
-            action="send"
-            disabled={!hasContent(draft) || !isOnline || !hasRecipient}
-            onPress={submission.requestSend}
-          />
-        )}
+          {isEstimateShown && <EstimateButton estimates={estimates} />}
+          {isReplying ? (
+            <SendButton
+              action="stop"
+              onPress={() => runAction(() => stopReplies(services, conversationId))}
+            />
+          ) : (
+            <SendButton
+              action="send"
+              disabled={!isSendable || !isOnline || !hasRecipient}
+              onPress={submission.requestSend}
+            />
+          )}
+        </View>
       </View>
       {submission.overrun && (
         <BudgetQuestion
@@ -93,19 +110,19 @@ const styles = StyleSheet.create({
     width: '100%',
   },
   field: {
-    alignItems: 'flex-end',
     borderRadius: MIN_TOUCH_SIZE / 2 + spacing.xs,
     borderWidth: 1,
-    flexDirection: 'row',
-    padding: 3,
+    overflow: 'hidden',
   },
+  inputRow: { alignItems: 'flex-end', flexDirection: 'row', padding: 3 },
   input: {
     ...typography.body,
     flex: 1,
     maxHeight: MAX_INPUT_HEIGHT,
     minHeight: MIN_TOUCH_SIZE,
     paddingBottom: 11,
-    paddingHorizontal: spacing.md,
+    paddingLeft: 0,
+    paddingRight: spacing.sm,
     paddingTop: 12,
   },
 })

@@ -3,6 +3,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import { DropTarget } from '@/components/attachments/drop-target'
 import { Screen } from '@/components/ui/screen'
 import { StackHeader } from '@/components/ui/stack-header'
 import { ErrorState, LoadingState } from '@/components/ui/state-view'
@@ -52,7 +53,9 @@ export function ConversationFrame({ mode, Content }: ConversationFrameProps): Re
     >
       <Screen surface={surface} isFullWidth={mode === 'compare'}>
         {detail !== undefined ? (
-          <Content target={target} detail={detail} />
+          <DropTarget target={target}>
+            <Content target={target} detail={detail} />
+          </DropTarget>
         ) : (
           <>
             <StackHeader title={<View />} />

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import { PromptAttachments } from '@/components/attachments/prompt-attachments'
 import { AppText } from '@/components/ui/app-text'
 import { TextButton } from '@/components/ui/text-button'
 import type { Message } from '@/domain/message'
@@ -24,6 +25,7 @@ export function PromptBubble({ prompt, isHighlighted = false }: PromptBubbleProp
   const isTruncated = visibleText !== prompt.text
   return (
     <View style={styles.prompt}>
+      <PromptAttachments attachments={prompt.attachments} />
       {prompt.text !== '' && (
         <View
           style={[

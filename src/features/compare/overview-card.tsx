@@ -1,6 +1,7 @@
 import { memo, type ReactElement, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import { ReplyImages } from '@/components/attachments/reply-images'
 import { ReplyFailure } from '@/components/message/reply-failure'
 import { ReplyFigures } from '@/components/message/reply-figures'
 import { StatusChip } from '@/components/message/status-chip'
@@ -15,6 +16,7 @@ import { convertOpeningToPlainText, convertToPlainText } from '@/domain/markdown
 import { isPending, type Message } from '@/domain/message'
 import { listReplyNotes } from '@/domain/reply-notes'
 import { useReplyContent, useReplyState } from '@/hooks/use-live-reply'
+import { useModelInfo } from '@/hooks/use-model-info'
 import { useModelName } from '@/hooks/use-models'
 import { spacing } from '@/theme/tokens'
 
@@ -36,7 +38,8 @@ function ReplyPreview({ reply }: { reply: Message }): ReactElement | null {
   const isWhole = !isPending(reply.status) && opening.length < PREVIEW_LENGTH
   const plainText = isWhole ? convertToPlainText(opening) : convertOpeningToPlainText(opening)
   const previewText = plainText || listReplyNotes(reply)[0]
-  if (!previewText) return isPending(reply.status) ? <WaitingLines /> : null
+  const isImageModel = useModelInfo(reply)?.supportsImagesOut
+  if (!previewText) return isPending(reply.status) && !isImageModel ? <WaitingLines /> : null
   return (
     <AppText variant="compact" numberOfLines={2}>
       {previewText}
@@ -70,6 +73,7 @@ export const OverviewCard = memo(function OverviewCard(props: OverviewCardProps)
         </View>
         <ReplyPreview reply={reply} />
       </Touchable>
+      <ReplyImages reply={reply} isCompact />
       {reply.status === 'error' && (
         <ReplyFailure
           conversationId={thread.conversationId}

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react'
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native'
 
+import { AttachmentTile } from '@/components/attachments/attachment-tile'
 import { AppText } from '@/components/ui/app-text'
 import { Touchable } from '@/components/ui/touchable'
 import type { Message } from '@/domain/message'
@@ -32,6 +33,18 @@ export function PinnedPrompt({ prompt }: { prompt: Message }): ReactElement {
             {visibleText === prompt.text ? visibleText : `${visibleText}…`}
           </AppText>
         </Touchable>
+      )}
+      {prompt.attachments.length > 0 && (
+        <ScrollView
+          horizontal
+          alwaysBounceHorizontal={false}
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.content}
+        >
+          {prompt.attachments.map((attachment) => (
+            <AttachmentTile key={attachment.id} attachment={attachment} />
+          ))}
+        </ScrollView>
       )}
     </ScrollView>
   )

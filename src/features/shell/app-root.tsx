@@ -7,10 +7,12 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { KeyboardProvider } from 'react-native-keyboard-controller'
 
 import { ServicesContext } from '@/hooks/use-services'
+import { ImageFlattener } from '@/platform/image-flattener'
 import type { Services } from '@/services/services'
 import { fontAssets } from '@/theme/font-assets'
 
 import { FailureScreen } from './failure-screen'
+import { useFileCleanup } from './use-file-cleanup'
 
 interface AppRootProps {
   loadServices(): Promise<Services>
@@ -37,10 +39,13 @@ export function AppRoot({ loadServices, children }: AppRootProps): ReactElement 
     if (isReady) void hideAsync()
   }, [isReady])
 
+  useFileCleanup(startup && 'services' in startup ? startup.services : null)
+
   if (!isReady) return null
   return (
     <GestureHandlerRootView>
       <StatusBar style="auto" />
+      <ImageFlattener />
       {'error' in startup ? (
         <FailureScreen
           title="Juxta couldn't open your data"

@@ -1,17 +1,23 @@
+import { prepareGeneratedImage } from '../attachments/generated-images'
 import { reportError } from '../notices'
 import type { Services } from '../services'
 import type { ReplyAttempt } from './reply-attempt'
 import type { RequestOutcome } from './request-runner'
 import { type ReplyResult, saveReply } from './save-reply'
 
+export interface ReplyOutcome extends RequestOutcome {
+  omittedImageCount: number
+}
+
 function convertOutcome(
-  { status, error, progress, metrics }: RequestOutcome,
+  { status, error, progress, metrics, omittedImageCount }: ReplyOutcome,
   endedAt: number,
 ): ReplyResult {
   const retryAfterSeconds = error?.retryAfterSeconds ?? null
   return {
     ...metrics,
     status,
+    omittedImageCount,
     text: progress.text,
     reasoningText: progress.reasoningText,
     signature: progress.signature,
@@ -25,7 +31,7 @@ function convertOutcome(
 export async function finishReply(
   services: Services,
   attempt: ReplyAttempt,
-  outcome: RequestOutcome,
+  outcome: ReplyOutcome,
 ): Promise<void> {
   const hasAnswer = outcome.progress.text !== '' || outcome.progress.images.length > 0
   if (attempt.replacedReply && !hasAnswer) {
@@ -34,5 +40,16 @@ export async function finishReply(
     return
   }
   const result = convertOutcome(outcome, services.dependencies.getTime())
-  await saveReply(services, attempt, result, outcome.metrics)
+  if (!hasAnswer) return saveReply(services, attempt, result, outcome.metrics)
+
+  const images = await Promise.all(
+    outcome.progress.images.map((part) =>
+      prepareGeneratedImage(services, attempt.thread.conversationId, part),
+    ),
+  )
+  const attachments = images.map((image) => image.attachment)
+  await saveReply(services, attempt, { ...result, attachments }, outcome.metrics, {
+    added: images,
+    removed: attempt.earlierImages,
+  })
 }

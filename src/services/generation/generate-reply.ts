@@ -4,43 +4,45 @@ import { listHistoryMessages } from '@/domain/history'
 import { EMPTY_METRICS } from '@/domain/message'
 import { RequestError } from '@/domain/request-error'
 
+import { planRequest } from '../attachments/request-plan'
 import type { Services } from '../services'
 import { buildChatMessages } from './chat-messages'
-import { finishReply } from './finish-reply'
+import { finishReply, type ReplyOutcome } from './finish-reply'
 import { createProgressReporter } from './progress-reporter'
 import type { ReplyAttempt } from './reply-attempt'
 import { createRequestProgress } from './request-progress'
-import { type RequestContent, type RequestOutcome, runRequest } from './request-runner'
+import { type RequestContent, runRequest } from './request-runner'
 import { getUsableModel } from './usable-model'
 
 async function buildRequestContent(
   services: Services,
-  { thread, turn }: ReplyAttempt,
-): Promise<RequestContent> {
+  { thread, turn, readContent }: ReplyAttempt,
+): Promise<{ content: RequestContent; omittedImageCount: number }> {
   const model = await getUsableModel(services, thread)
   const { conversation, exchanges } = await services.database.read(async (session) => ({
     conversation: await findConversation(session, thread.conversationId),
     exchanges: await listThreadExchanges(session, thread, { first: 0, last: turn.position }),
   }))
-  return {
-    model,
-    instructions: conversation?.instructions ?? '',
-    messages: buildChatMessages(listHistoryMessages(exchanges), model),
-  }
+  const instructions = conversation?.instructions ?? ''
+  const plan = planRequest(listHistoryMessages(exchanges), instructions, model)
+  const messages = await buildChatMessages(plan, model, readContent)
+  return { content: { model, instructions, messages }, omittedImageCount: plan.omittedImageCount }
 }
 
 async function requestReply(
   services: Services,
   attempt: ReplyAttempt,
   stopSignal: AbortSignal,
-): Promise<RequestOutcome> {
+): Promise<ReplyOutcome> {
   const reporter = createProgressReporter(services, attempt.messageId)
   try {
-    const content = await buildRequestContent(services, attempt)
-    return await runRequest(services, content, { stopSignal, onProgress: reporter.report })
+    const { content, omittedImageCount } = await buildRequestContent(services, attempt)
+    const outcome = await runRequest(services, content, { stopSignal, onProgress: reporter.report })
+    return { ...outcome, omittedImageCount }
   } catch (thrown) {
     const error = thrown instanceof RequestError ? thrown : new RequestError('not_sent')
-    return { status: 'error', error, progress: createRequestProgress(), metrics: EMPTY_METRICS }
+    const progress = createRequestProgress()
+    return { status: 'error', error, progress, metrics: EMPTY_METRICS, omittedImageCount: 0 }
   } finally {
     reporter.dispose()
   }

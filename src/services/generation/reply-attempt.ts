@@ -1,5 +1,8 @@
 import type { Thread, Turn } from '@/domain/conversation'
 import type { Message } from '@/domain/message'
+import type { Attachment } from '@/domain/attachment'
+
+import type { ContentReader } from '../attachments/content-reader'
 
 /** One request for a reply whose row is already `queued`. */
 export interface ReplyAttempt {
@@ -8,6 +11,10 @@ export interface ReplyAttempt {
   /** Carries the model to which the request goes. */
   thread: Omit<Thread, 'position'>
   turn: Turn
+  /** The attempts of one turn share it. */
+  readContent: ContentReader
+  /** The images of an earlier attempt, which stay unless this one produces an answer. */
+  earlierImages: Attachment[]
   /** For Regenerate: the earlier reply, which returns if this attempt produces no answer. */
   replacedReply?: Message
 }

@@ -3,6 +3,7 @@ import type { Session } from '@/database/database'
 import { findMessage, updateMessage } from '@/database/message-repository'
 import { EMPTY_METRICS } from '@/domain/message'
 
+import { createContentReader } from '../attachments/content-reader'
 import { invalidateConversation } from '../query-keys'
 import type { Services } from '../services'
 import { runTask } from '../tasks'
@@ -12,15 +13,16 @@ import { assertOnline } from './usable-model'
 
 /** Sets the reply to `queued` for the thread's current model. */
 async function requeueReply(
+  { dependencies }: Services,
   session: Session,
   messageId: string,
-  attemptId: string,
 ): Promise<ReplyAttempt | undefined> {
   const found = await findMessage(session, messageId)
   const thread = found && (await findThread(session, found.message.threadId))
   if (!found || !thread) return undefined
 
   const { turn, message } = found
+  const attemptId = dependencies.createId()
   const isRegeneration = message.status !== 'error'
   await updateMessage(session, messageId, {
     ...EMPTY_METRICS,
@@ -34,9 +36,18 @@ async function requeueReply(
     errorKind: null,
     errorMessage: null,
     retryAt: null,
+    omittedImageCount: 0,
   })
   if (turn.preferredMessageId === messageId) await updatePreferredMessage(session, turn.id, null)
-  return { attemptId, messageId, thread, turn, replacedReply: isRegeneration ? message : undefined }
+  return {
+    attemptId,
+    messageId,
+    thread,
+    turn,
+    readContent: createContentReader(dependencies.fileStorage),
+    earlierImages: message.attachments,
+    replacedReply: isRegeneration ? message : undefined,
+  }
 }
 
 /**
@@ -54,7 +65,7 @@ export async function retryReply(
 
   await runTask(services, { id: messageId, conversationId, kind: 'reply' }, async (stopSignal) => {
     const attempt = await services.database.write((session) =>
-      requeueReply(session, messageId, services.dependencies.createId()),
+      requeueReply(services, session, messageId),
     )
     if (!attempt) return
     await invalidateConversation(services, conversationId, [attempt.thread.id])

@@ -1,7 +1,14 @@
-import { updateMessage } from '@/database/message-repository'
+import { replaceAttachments, updateMessage } from '@/database/message-repository'
+import type { Attachment } from '@/domain/attachment'
 import type { Message, ReplyMetrics } from '@/domain/message'
 import { normalizeSearchText } from '@/domain/search-text'
 
+import { deleteAttachmentFiles } from '../attachments/attachment-files'
+import {
+  type GeneratedImage,
+  mapDataUris,
+  writeGeneratedImages,
+} from '../attachments/generated-images'
 import { invalidateConversation } from '../query-keys'
 import type { Services } from '../services'
 import { forgetLiveReply, publishLiveReply } from './live-replies'
@@ -9,6 +16,11 @@ import type { ReplyAttempt } from './reply-attempt'
 import { recordUsage } from './usage-recording'
 
 export type ReplyResult = Partial<Message> & Pick<Message, 'text' | 'reasoningText'>
+
+interface ImageChanges {
+  added: GeneratedImage[]
+  removed: Attachment[]
+}
 
 /**
  * Writes the final reply and the attempt's usage record in one transaction. If that fails, the
@@ -19,28 +31,43 @@ export async function saveReply(
   { attemptId, messageId, thread }: Pick<ReplyAttempt, 'attemptId' | 'messageId' | 'thread'>,
   result: ReplyResult,
   consumed: ReplyMetrics,
+  { added, removed }: ImageChanges = { added: [], removed: [] },
 ): Promise<void> {
   const { conversationId } = thread
+  const addedAttachments = added.map((image) => image.attachment)
   const at = services.dependencies.getTime()
 
-  async function writeResult(): Promise<void> {
+  async function writeRows(): Promise<void> {
     await services.database.write(async (session) => {
       const searchText = normalizeSearchText(result.text)
       await updateMessage(session, messageId, { ...result, searchText })
+      if (added.length > 0 || removed.length > 0) {
+        await replaceAttachments(session, messageId, addedAttachments)
+      }
       const attempt = { attemptId, conversationId, kind: 'chat' as const, model: thread, at }
       await recordUsage(session, attempt, consumed)
     })
     await invalidateConversation(services, conversationId, [thread.id])
     forgetLiveReply(services, messageId)
+    await deleteAttachmentFiles(services, removed)
   }
 
-  publishLiveReply(services, messageId, { content: result, state: result })
   try {
-    await writeResult()
+    // The files come first: the screen loads them as soon as the result is published.
+    await writeGeneratedImages(services, added)
+    publishLiveReply(services, messageId, { content: result, state: result })
+    await writeRows()
   } catch {
+    // No row refers to these files. The images stay in memory, and `retrySave` writes them again.
+    await deleteAttachmentFiles(services, addedAttachments)
     publishLiveReply(services, messageId, {
+      content: result,
       state: { ...result, threadId: thread.id, status: 'error', errorKind: 'storage_failed' },
-      retrySave: writeResult,
+      unsavedImageUris: mapDataUris(added),
+      async retrySave() {
+        await writeGeneratedImages(services, added)
+        await writeRows()
+      },
     })
   }
 }

@@ -11,9 +11,12 @@ import { insertMessages, replaceAttachments } from '@/database/message-repositor
 import type { ConversationMode, Draft } from '@/domain/conversation'
 import type { ModelRef } from '@/domain/model'
 import { assertPromptSendable } from '@/domain/prompt-rules'
+import { RefusalError } from '@/domain/refusal-error'
 import { normalizeSearchText } from '@/domain/search-text'
 import { deriveTitle } from '@/domain/title'
 
+import { createContentReader } from '../attachments/content-reader'
+import { dismissImportFailures, selectImports } from '../attachments/draft-attachments'
 import { forgetDraft } from '../drafts'
 import { invalidateConversation } from '../query-keys'
 import type { Services } from '../services'
@@ -47,7 +50,7 @@ async function createConversation(
 
 /** Writes a copy of the prompt and a `queued` reply to each thread. */
 async function appendTurn(
-  { dependencies: { createId, getTime } }: Services,
+  { dependencies: { createId, getTime, fileStorage } }: Services,
   session: Session,
   { conversationId, text, attachments }: Draft,
 ): Promise<ReplyAttempt[]> {
@@ -58,6 +61,7 @@ async function appendTurn(
   await insertTurn(session, turn)
   await updateConversation(session, conversationId, { updatedAt: createdAt })
 
+  const readContent = createContentReader(fileStorage)
   const attempts: ReplyAttempt[] = []
   for (const thread of await listThreads(session, conversationId)) {
     const { id: threadId, providerId, modelId } = thread
@@ -69,9 +73,17 @@ async function appendTurn(
       { ...shared, id: messageId, role: 'assistant', status: 'queued', attemptId },
     ])
     await replaceAttachments(session, promptId, attachments)
-    attempts.push({ attemptId, messageId, thread, turn })
+    attempts.push({ attemptId, messageId, thread, turn, readContent, earlierImages: [] })
   }
   return attempts
+}
+
+function assertImportsFinished(services: Services, conversationId: string): void {
+  if (selectImports(services.attachments.imports.getState(), conversationId).length === 0) return
+  throw new RefusalError(
+    `conversationId ${conversationId} has an import in progress`,
+    'A file is still being attached. Send again in a moment.',
+  )
 }
 
 /**
@@ -85,6 +97,7 @@ export async function submitPrompt(
 ): Promise<void> {
   const { conversationId, newConversationMode } = draft
   if (services.tasks.getState().some((task) => isReplyTask(task, conversationId))) return
+  assertImportsFinished(services, conversationId)
   assertPromptSendable(draft, models)
   assertOnline(services)
 
@@ -99,6 +112,7 @@ export async function submitPrompt(
       return appendTurn(services, session, { ...draft, text: draft.text.trim() })
     })
     forgetDraft(services, conversationId)
+    dismissImportFailures(services, conversationId)
     const threadIds = attempts.map((attempt) => attempt.thread.id)
     const invalidation = invalidateConversation(services, conversationId, threadIds)
     for (const attempt of attempts) {
