@@ -11,6 +11,7 @@ import {
 
 const ANSWER_BLOCK = /^BEGIN ANSWER ([A-Z]) (\S+)\n([\s\S]*?)\nEND ANSWER \1 \2$/gm
 const PLAIN_SENTENCE = /^[\p{L}\p{N} ,:'’“”-]{20,140}\.$/u
+const MAX_DISAGREEMENT_COUNT = 2
 const MAX_UNSCRIPTED_CLAIM_COUNT = 4
 
 interface LabelledAnswer {
@@ -83,7 +84,7 @@ export function composeSynthesis(requestText: string): string {
   })
   return JSON.stringify({
     consensus: formatList(claims.filter(({ labels }) => labels.length > 1)),
-    disagreements: disagreements.join('\n'),
+    disagreements: disagreements.slice(0, MAX_DISAGREEMENT_COUNT).join('\n'),
     uniqueClaims: formatList(claims.filter(({ labels }) => labels.length === 1)),
     questionable: formatList(citeClaims(SCRIPTED_DOUBTS, answers)),
   } satisfies SynthesisSections)

@@ -1,5 +1,5 @@
-import ListChecks from 'lucide-react-native/icons/list-checks'
 import GitMerge from 'lucide-react-native/icons/git-merge'
+import ListChecks from 'lucide-react-native/icons/list-checks'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles'
 import { type ReactElement, useState } from 'react'
@@ -31,7 +31,7 @@ export function SynthesisModelRow(): ReactElement {
         label="Synthesis model"
         icon={model && warning ? TriangleAlert : GitMerge}
         description={warning ?? (isAutomatic ? 'Automatic' : undefined)}
-        value={model ? getModelName(models, model) : undefined}
+        value={model && !warning ? getModelName(models, model) : ''}
         disabled={listUsableProviderIds(settings).length === 0}
         onPress={() => setOpenSheet(isAutomatic ? 'picker' : 'menu')}
       />

@@ -12,8 +12,13 @@ import { spacing } from '@/theme/tokens'
 import { ClaimRow, type EvidenceProps } from './claim-row'
 import { SectionHeading } from './section-heading'
 
-export function ClaimSectionView(props: EvidenceProps & { section: ClaimSection }): ReactElement {
-  const { section, ...evidence } = props
+interface ClaimSectionViewProps extends EvidenceProps {
+  section: ClaimSection
+  hasTapHint: boolean
+}
+
+export function ClaimSectionView(props: ClaimSectionViewProps): ReactElement {
+  const { section, hasTapHint, ...evidence } = props
   const { claims, markdown } = section
   return (
     <View testID={`section-${section.key}`}>
@@ -21,6 +26,17 @@ export function ClaimSectionView(props: EvidenceProps & { section: ClaimSection 
         {claims.length > 0 && (
           <AppText variant="compact" color="secondary">
             {claims.length}
+          </AppText>
+        )}
+        {hasTapHint && (
+          <AppText
+            aria-hidden
+            variant="caption"
+            color="secondary"
+            numberOfLines={1}
+            style={styles.hint}
+          >
+            Tap for quotes
           </AppText>
         )}
       </SectionHeading>
@@ -48,5 +64,6 @@ export function ClaimSectionView(props: EvidenceProps & { section: ClaimSection 
 }
 
 const styles = StyleSheet.create({
+  hint: { flex: 1, textAlign: 'right' },
   prose: { paddingHorizontal: spacing.md + 2, paddingVertical: spacing.md },
 })

@@ -78,7 +78,7 @@ export function IdleSynthesis({ turn, replies, synthesis, run }: IdleSynthesisPr
       {problem !== null && (
         <Banner icon={TriangleAlert} text="The synthesis model can't be used.">
           {hasUsableProvider ? (
-            <TextButton label="Choose another" onPress={openPicker} />
+            <TextButton label="Change" onPress={openPicker} />
           ) : (
             <TextButton label="Open Settings" onPress={openSettings} />
           )}

@@ -29,7 +29,7 @@ function describeExclusions(synthesis: Synthesis, replies: readonly Message[]): 
   const hasNewAnswer = exclusions.some(
     ({ reason }) => reason === 'finished_later' || reason === 'regenerated',
   )
-  const advice = hasNewAnswer ? ' Regenerate to catch up.' : ''
+  const advice = hasNewAnswer ? ' Regenerate to use the latest answers.' : ''
   return `Not included: ${exclusions.map(({ text }) => text).join(', ')}.${advice}`
 }
 

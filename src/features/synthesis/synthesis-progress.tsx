@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check'
-import Square from 'lucide-react-native/icons/square'
+import CircleStop from 'lucide-react-native/icons/circle-stop'
 import type { ReactElement } from 'react'
 import { ActivityIndicator, StyleSheet, View } from 'react-native'
 
@@ -42,7 +42,7 @@ export function SynthesisProgress({ sectionKey, onStop }: SynthesisProgressProps
               {statusText}
             </AppText>
           </View>
-          <Button label="Stop" icon={Square} variant="secondary" onPress={onStop} />
+          <Button label="Stop" icon={CircleStop} variant="secondary" onPress={onStop} />
         </>
       }
     >

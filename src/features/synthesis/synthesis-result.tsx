@@ -39,6 +39,7 @@ export function SynthesisResult(props: SynthesisResultProps): ReactElement {
   const exportTarget = { kind: 'synthesis' as const, turnId: synthesis.promptGroupId }
   const sections = useMemo(() => buildClaimSections(synthesis, replies), [synthesis, replies])
   const quotes = sections.flatMap((section) => section.claims.flatMap(listClaimQuotes))
+  const firstCitedSection = sections.find((section) => section.claims.length > 0)
 
   function showPassage({ messageId }: SynthesisSource, passage: string): void {
     revealPassage(synthesis.conversationId, { messageId, passage, revealId: createId() })
@@ -71,6 +72,7 @@ export function SynthesisResult(props: SynthesisResultProps): ReactElement {
         <ClaimSectionView
           key={section.key}
           section={section}
+          hasTapHint={section === firstCitedSection}
           sources={sources}
           onShowPassage={showPassage}
         />

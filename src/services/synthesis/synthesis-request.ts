@@ -24,7 +24,7 @@ A disagreement is a question with one nested item a position:
   - No, slightly later. [salt raises the boiling point a little](#A)
   - Yes. [add salt to bring it to the boil faster](#B)
 
-Software looks for each quote in the answer that it cites. Copy one continuous passage of 5 to 25 words exactly, in its own language, with no ellipsis and no paraphrase. Quote a shorter answer in full. Escape square brackets in a quote with a backslash. Never cite an answer that does not make the claim.`
+Software looks for each quote in the answer that it cites. Copy one continuous passage of 5 to 25 words exactly, in its own language, with no ellipsis and no paraphrase. Quote a shorter answer in full. Choose a passage with no unpaired square bracket. Never cite an answer that does not make the claim.`
 
 interface SynthesisInput {
   model: ModelInfo
