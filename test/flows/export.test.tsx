@@ -26,7 +26,7 @@ function createPrintingDevice(printPdf: DocumentWriter['printPdf']) {
 
 /** A device whose printing lasts until `finishPrinting` is called. */
 function createPendingPrintDevice() {
-  let resolvePrint = (_uri: string) => {}
+  let resolvePrint: (uri: string) => void = () => {}
   const device = createPrintingDevice(() => new Promise((resolve) => (resolvePrint = resolve)))
   async function finishPrinting() {
     resolvePrint('file:///cache/export.pdf')

@@ -5,12 +5,15 @@ import { getModelName, isSameModel, type ModelInfo, type ModelRef } from '@/doma
 import { formatQuantity } from '@/domain/number-format'
 import { PROVIDER_NAMES } from '@/domain/provider'
 import { findSourceReply } from '@/domain/synthesis-quotes'
+import { deriveTitle, truncateText } from '@/domain/title'
 
 import type { ExportDocument, UnresolvedBlock } from './document-model'
 import type { ExportSource, SourceTurn } from './load-source'
 import { buildPromptBlocks, buildReplyBlocks } from './message-blocks'
 import { buildSynthesisBlocks } from './synthesis-blocks'
 import { buildUsageBlocks, type UsageEntry } from './usage-table'
+
+const MAX_HEADLINE_LENGTH = 120
 
 const DATE_FORMAT = new Intl.DateTimeFormat('en-US', {
   day: 'numeric',
@@ -129,11 +132,26 @@ function summarizeSource({ conversation, turns }: ExportSource, exportedAt: numb
     .join(' · ')
 }
 
+/** A default title is the first prompt, cut mid-sentence. A page has room for more of it. */
+function createHeadline({ conversation, turns }: ExportSource): string {
+  const promptText = turns[0]?.prompt.text ?? ''
+  if (promptText === '' || deriveTitle(promptText, []) !== conversation.title)
+    return conversation.title
+  const line = promptText.replace(/\s+/g, ' ').trim()
+  return truncateText(line, MAX_HEADLINE_LENGTH) === line ? line : `${conversation.title}…`
+}
+
 export function buildDocument(
   source: ExportSource,
   kind: ExportTarget['kind'],
   exportedAt: number,
 ): ExportDocument<UnresolvedBlock> {
   const summary = summarizeSource(source, exportedAt)
-  return { title: source.conversation.title, summary, exportedAt, ...buildContent(source, kind) }
+  return {
+    title: source.conversation.title,
+    headline: createHeadline(source),
+    summary,
+    exportedAt,
+    ...buildContent(source, kind),
+  }
 }

@@ -83,6 +83,8 @@ export type UnresolvedBlock = DocumentBlock | { type: 'attachment'; attachment: 
 /** The content of an export, independent of its format. */
 export interface ExportDocument<Block = DocumentBlock> {
   title: string
+  /** `title` as the first page shows it. */
+  headline: string
   /** The kind of document, above the title. */
   category: string
   /** The part of the file name that follows the title. */

@@ -25,10 +25,12 @@ const PAGE_STYLES = `
 * { box-sizing: border-box; }
 html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }
 body {
-  margin: 0; background: ${colors.card}; color: ${colors.primary};
+  margin: 0 1pt; background: ${colors.card}; color: ${colors.primary};
   font: 10pt/1.55 ${TEXT_FONTS}; font-variant-ligatures: none; overflow-wrap: anywhere;
+  orphans: 1; widows: 1;
 }
-p { margin: 0 0 7pt; orphans: 2; widows: 2; }
+p { margin: 0 0 7pt; }
+p, pre { orphans: 3; widows: 3; }
 h1, h2, h3, h4, h5, h6 { margin: 0; font-weight: 600; line-height: 1.3; }
 .keep-with-next, .answer > :is(h1, h2, h3, h4, h5, h6) { break-inside: avoid; break-after: avoid; }
 @supports (-webkit-touch-callout: none) {
@@ -55,7 +57,7 @@ h2.section { margin: 24pt 0 8pt; font-size: 13pt; }
 h4.section { margin: 14pt 0 6pt; font-size: 11pt; }
 .user-text {
   padding: 9pt 12pt; border-radius: 7pt; background: ${colors.background}; white-space: pre-wrap;
-  -webkit-box-decoration-break: clone; box-decoration-break: clone;
+  unicode-bidi: plaintext;  -webkit-box-decoration-break: clone; box-decoration-break: clone;
 }
 .byline { margin: 18pt 0 8pt; }
 .byline-row { display: flex; flex-wrap: wrap; align-items: baseline; gap: 2pt 7pt; padding-bottom: 4pt; border-bottom: ${HAIRLINE}; }
@@ -68,7 +70,7 @@ ${PROVIDER_IDS.map((id) => `.${id} { --provider: ${providerColors[id]}; }`).join
 .badge { padding: 0 6pt; border: 0.75pt solid; border-radius: 8pt; color: ${colors.success}; font-size: 8pt; font-weight: 500; }
 .detail { margin-left: auto; color: ${colors.secondary}; font-size: 8pt; }
 figure { display: inline-block; max-width: 100%; margin: 2pt 6pt 8pt 0; vertical-align: top; }
-figure img { display: block; max-width: 100%; max-height: 220pt; border: ${HAIRLINE}; border-radius: 6pt; }
+figure img { display: block; max-width: 220pt; max-height: 220pt; border: ${HAIRLINE}; border-radius: 6pt; }
 .caption, .note.neutral { color: ${colors.secondary}; font-size: 8pt; }
 .caption { width: 0; min-width: 100%; margin-top: 3pt; }
 .file { width: fit-content; padding: 3pt 9pt; border: ${HAIRLINE}; border-radius: 6pt; font-size: 9pt; }
@@ -93,7 +95,15 @@ const CLAIM_STYLES = `
 .quote-body { flex: 1; min-width: 0; color: ${colors.secondary}; }
 .quote-warning { color: ${colors.warning}; font-weight: 500; }`
 
-// A cell breaks anywhere, so that no table outgrows the page. The minimum widths keep words whole.
+/** A table with more columns has a fixed layout, which needs no count. */
+const MAX_COUNTED_COLUMNS = 15
+
+const COLUMN_COUNT_RULES = Array.from(
+  { length: MAX_COUNTED_COLUMNS },
+  (_, index) => `.answer table:has(th:nth-child(${index + 1})) { --column-count: ${index + 1}; }`,
+)
+
+// A cell claims at most an equal share of the page, so only a word wider than that is broken.
 const ANSWER_STYLES = `
 .answer :is(h1, h2, h3, h4, h5, h6) { margin: 11pt 0 4pt; font-size: 10pt; }
 .answer :is(h1, h2) { font-size: 11pt; }
@@ -120,14 +130,14 @@ pre code { padding: 0; font: inherit; }
 .token.comment { color: ${colors.secondary}; }
 .token.deleted { color: ${colors.danger}; }
 .math { max-width: 100%; overflow: visible; }
-.math-display { margin: 8pt 0; text-align: center; }
+.math-display { margin: 8pt 0 11pt; text-align: center; }
 .answer table { margin: 2pt 0 9pt; font-size: 9pt; line-height: 1.4; }
 .answer :is(th, td) { padding: 0.45em 0.65em; border: ${HAIRLINE}; vertical-align: top; }
+.answer :is(th, td) { max-width: calc(96vw / var(--column-count)); overflow-wrap: break-word; }
 .answer th { background: ${colors.background}; }
-.answer table:not(:has(th:nth-child(6))) th { min-width: 72pt; }
 .answer table:has(th:nth-child(6)) { font-size: 8pt; }
-.answer table:has(th:nth-child(6)):not(:has(th:nth-child(9))) th { min-width: 48pt; }
+${COLUMN_COUNT_RULES.join('\n')}
 .answer table:has(th:nth-child(9)) { font-size: 7pt; }
-.answer table:has(th:nth-child(16)) { table-layout: fixed; font-size: 5.5pt; }`
+.answer table:has(th:nth-child(${MAX_COUNTED_COLUMNS + 1})) { table-layout: fixed; font-size: 5.5pt; }`
 
 export const DOCUMENT_STYLES = PAGE_STYLES + FRAME_STYLES + CLAIM_STYLES + ANSWER_STYLES

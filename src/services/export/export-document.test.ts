@@ -1,8 +1,10 @@
 import type { Message } from '@/domain/message'
+import { deriveTitle } from '@/domain/title'
 
 import { createAttachment } from '../../../test/support/export-conversations'
 import { createManualStreams } from '../../../test/support/manual-streams'
 import { createMemoryDocuments } from '../../../test/support/memory-documents'
+import { advanceUntilSettled } from '../../../test/support/test-clock'
 import { createTestDevice } from '../../../test/support/test-device'
 import { startExportTest } from '../../../test/support/test-export'
 import { sendPrompt, startServices } from '../../../test/support/test-services'
@@ -101,6 +103,18 @@ describe.each(['pdf', 'markdown'] as const)('as %s', (format) => {
   })
 })
 
+test.each([
+  ['the whole of a short prompt', 'word '.repeat(14).trim(), 'word '.repeat(14).trim()],
+  ['the start of a long prompt', 'word '.repeat(40), `${'word '.repeat(12).trim()}…`],
+])('a default title shows %s', async (_description, prompt, expected) => {
+  const { readExport } = await startExportTest({
+    title: deriveTitle(prompt, []),
+    turns: [{ prompt, replies: [{}] }],
+  })
+
+  expect((await readExport('markdown')).split('\n')[0]).toBe(`# ${expected}`)
+})
+
 test('replaces the images past the size limit with a note', async () => {
   const attachments = ['first.jpg', 'second.jpg'].map((fileName) =>
     createAttachment({ fileName, bytes: 15 * 1024 * 1024 }),
@@ -169,6 +183,18 @@ test('keeps only the latest export in the cache', async () => {
   await readExport('markdown')
 
   expect([...documents.keys()]).toEqual(['file:///cache/Moons 2027-01-10.md'])
+})
+
+test('lets timers run during a slow export', async () => {
+  let time = 0
+  const device = createTestDevice({ getTime: () => (time += 100) })
+  const { readExport } = await startExportTest(COMPARISON, device)
+  let sharedCountAtTimer: number | undefined
+  setTimeout(() => (sharedCountAtTimer = device.sharedItems.length), 0)
+
+  await advanceUntilSettled(readExport('pdf'))
+
+  expect(sharedCountAtTimer).toBe(0)
 })
 
 test('refuses a conversation that no longer exists', async () => {

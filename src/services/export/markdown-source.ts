@@ -3,7 +3,7 @@ import type { Run } from '@/domain/markdown/tree'
 
 const INLINE_SYNTAX = /[\\`*_[\]<>|~#$]|&(?=#?\w+;)/g
 /** A list marker or a heading underline. */
-const LINE_START_SYNTAX = /^(\d+(?=[.)])|(?=[-+=]))/
+const LINE_START_SYNTAX = /^(\d+(?=[.)](?:\s|$))|(?=[-+=]))/
 
 /** Returns one line of Markdown that renders as `text`. */
 export function escapeLine(text: string): string {

@@ -62,7 +62,7 @@ export function buildReplyBlocks(
       badge: isPreferred ? 'Picked as best' : null,
       detail: [PROVIDER_NAMES[reply.providerId], ...listFigureTexts(reply)].join(' · '),
     },
-    { type: 'markdown', source: reply.text },
+    ...(reply.text.trim() === '' ? [] : [{ type: 'markdown' as const, source: reply.text }]),
     ...buildAttachmentBlocks(reply),
     ...buildStatusNotes(reply),
   ]

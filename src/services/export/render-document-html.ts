@@ -93,10 +93,19 @@ async function renderBlock(block: DocumentBlock): Promise<string> {
   }
 }
 
-/** Returns a light page for printing, which runs no script and loads nothing. */
-export async function renderDocumentHtml(document: ExportDocument): Promise<string> {
+/**
+ * Returns a light page for printing, which runs no script and loads nothing. `afterBlock` is
+ * awaited after each block.
+ */
+export async function renderDocumentHtml(
+  document: ExportDocument,
+  afterBlock?: () => Promise<void>,
+): Promise<string> {
   const blocks: string[] = []
-  for (const block of document.blocks) blocks.push(await renderBlock(block))
+  for (const block of document.blocks) {
+    blocks.push(await renderBlock(block))
+    await afterBlock?.()
+  }
   return [
     '<!DOCTYPE html>',
     '<html><head><meta charset="utf-8">',
@@ -105,7 +114,7 @@ export async function renderDocumentHtml(document: ExportDocument): Promise<stri
     `<title>${escapeHtml(document.title)}</title>`,
     `<style>${DOCUMENT_STYLES}</style></head><body><header>`,
     renderText('p', 'category', `Juxta · ${document.category}`),
-    renderText('h1', 'title', document.title),
+    renderText('h1', 'title', document.headline),
     renderText('p', 'summary', document.summary),
     '</header>',
     ...blocks,

@@ -80,7 +80,7 @@ export function renderDocumentMarkdown(document: ExportDocument): string {
     block.type === 'image' ? `${formatImageLabel(index)}: ${block.dataUri}` : [],
   )
   const sections = [
-    `# ${escapeLine(document.title)}`,
+    `# ${escapeLine(document.headline)}`,
     escapeLine(`Juxta · ${document.category} · ${document.summary}`),
     ...document.blocks.map(renderBlock),
     ...imageDefinitions,
