@@ -1,4 +1,4 @@
-import { memo, type ReactElement, use, useCallback } from 'react'
+import { Fragment, memo, type ReactElement, use, useCallback } from 'react'
 import { StyleSheet, View, type ViewStyle } from 'react-native'
 
 import { startsRightToLeft } from '@/domain/markdown/text-direction'
@@ -14,11 +14,11 @@ import { fontFamilies, spacing, typography } from '@/theme/tokens'
 
 import { CodeBlock } from './code-block'
 import { Cursor } from './cursor'
-import { InlineText, type TextVariant } from './inline-text'
-import { ListMarker } from './list-marker'
-import { MarkdownContext } from './markdown-context'
+import { renderInlineText, type TextVariant } from './inline-text'
+import { renderListMarker } from './list-marker'
+import { MarkdownContext, type MarkdownContextValue } from './markdown-context'
 import { MathBlock } from './math-views'
-import { NodeList } from './node-list'
+import { renderNodeList } from './node-list'
 import { holdsPassageStart, PassageAnchor } from './passage-highlight'
 import { TableBlock } from './table-block'
 
@@ -31,44 +31,53 @@ function getTextVariant(block: Paragraph | Heading): TextVariant {
   return block.level === 2 ? typography.section : MINOR_HEADING_VARIANT
 }
 
-interface BlockProps<Node extends Block = Block> {
-  block: Node
-  isFirst: boolean
+interface BlockProps {
+  block: Block
+  /** The block's index among its siblings, which is also its key. */
+  index: number
   isInList: boolean
   hasCursor: boolean
 }
 
-function TextBlock({ block, isFirst, hasCursor }: BlockProps<Paragraph | Heading>): ReactElement {
-  const { passageRanges } = use(MarkdownContext)
+function renderTextBlock(
+  block: Paragraph | Heading,
+  { index, hasCursor }: BlockProps,
+  context: MarkdownContextValue,
+): ReactElement {
+  const { passageRanges } = context
   const isHeading = block.type === 'heading'
-  const text = (
-    <InlineText
-      role={isHeading ? 'heading' : undefined}
-      inlines={block.inlines}
-      variant={getTextVariant(block)}
-      hasCursor={hasCursor}
-      style={isHeading && [styles.heading, !isFirst && styles.laterHeading]}
-    />
+  const text = renderInlineText(
+    {
+      role: isHeading ? 'heading' : undefined,
+      inlines: block.inlines,
+      variant: getTextVariant(block),
+      hasCursor,
+      style: isHeading && [styles.heading, index > 0 && styles.laterHeading],
+    },
+    context,
+    index,
   )
   if (!passageRanges || !holdsPassageStart(passageRanges, listRuns(block.inlines))) return text
   return (
-    <View>
+    <View key={index}>
       {text}
       <PassageAnchor />
     </View>
   )
 }
 
-function renderChildBlocks(blocks: Block[], isInList: boolean, hasCursor: boolean): ReactElement[] {
-  return blocks.map((block, index) => (
-    <BlockView
-      key={index}
-      block={block}
-      isFirst={index === 0}
-      isInList={isInList}
-      hasCursor={hasCursor && index === blocks.length - 1}
-    />
-  ))
+function renderChildBlocks(
+  blocks: Block[],
+  isInList: boolean,
+  hasCursor: boolean,
+  context: MarkdownContextValue,
+): ReactElement[] {
+  return blocks.map((block, index) =>
+    renderBlock(
+      { block, index, isInList, hasCursor: hasCursor && index === blocks.length - 1 },
+      context,
+    ),
+  )
 }
 
 interface ItemProps {
@@ -79,18 +88,32 @@ interface ItemProps {
   hasCursor: boolean
 }
 
-const Item = memo(function Item({ item, hasCursor, ...markerProps }: ItemProps): ReactElement {
-  const isRightToLeft = startsRightToLeft(item.blocks)
+const Item = memo(function Item(props: ItemProps): ReactElement {
+  const {
+    item: { blocks, isChecked },
+    number,
+    digitCount,
+    isNested,
+    hasCursor,
+  } = props
+  const context = use(MarkdownContext)
+  const isRightToLeft = startsRightToLeft(blocks)
   return (
     <View role="listitem" style={isRightToLeft ? styles.itemRightToLeft : styles.item}>
-      <ListMarker {...markerProps} isChecked={item.isChecked} isRightToLeft={isRightToLeft} />
-      <View style={styles.itemContent}>{renderChildBlocks(item.blocks, true, hasCursor)}</View>
+      {renderListMarker({ number, digitCount, isChecked, isNested, isRightToLeft }, context)}
+      <View style={styles.itemContent}>{renderChildBlocks(blocks, true, hasCursor, context)}</View>
     </View>
   )
 })
 
-function ListBlock({ block, isInList, hasCursor }: BlockProps<List>): ReactElement {
-  const { startNumber, items } = block
+interface ListProps {
+  list: List
+  isInList: boolean
+  hasCursor: boolean
+}
+
+function ListBlock({ list, isInList, hasCursor }: ListProps): ReactElement {
+  const { startNumber, items } = list
   const digitCount = startNumber === null ? 1 : String(startNumber + items.length - 1).length
   const renderItem = useCallback(
     (item: ListItem, index: number, itemHasCursor: boolean) => (
@@ -107,53 +130,55 @@ function ListBlock({ block, isInList, hasCursor }: BlockProps<List>): ReactEleme
   )
   return (
     <View role="list" style={styles.list}>
-      <NodeList nodes={items} renderNode={renderItem} hasCursor={hasCursor} />
+      {renderNodeList({ nodes: items, renderNode: renderItem, hasCursor })}
     </View>
   )
 }
 
-const BlockView = memo(function BlockView(props: BlockProps): ReactElement {
-  const { block, isInList, hasCursor } = props
-  const { colors } = use(MarkdownContext).theme
+/**
+ * Only the nodes whose identity the parser keeps are components: top-level blocks, items, rows and
+ * lines. Their parts are render functions, because each component adds to every update's cost.
+ */
+function renderBlock(props: BlockProps, context: MarkdownContextValue): ReactElement {
+  const { block, index, isInList, hasCursor } = props
+  const { colors } = context.theme
   switch (block.type) {
     case 'paragraph':
     case 'heading':
-      return <TextBlock {...props} block={block} />
+      return renderTextBlock(block, props, context)
     case 'list':
-      return <ListBlock {...props} block={block} />
+      return <ListBlock key={index} list={block} isInList={isInList} hasCursor={hasCursor} />
     case 'quote': {
       const side: ViewStyle = startsRightToLeft(block.blocks) ? styles.barRight : styles.barLeft
       return (
-        <View style={[styles.quote, side, { borderColor: colors.fill }]}>
-          {renderChildBlocks(block.blocks, isInList, hasCursor)}
+        <View key={index} style={[styles.quote, side, { borderColor: colors.fill }]}>
+          {renderChildBlocks(block.blocks, isInList, hasCursor, context)}
         </View>
       )
     }
     case 'code':
-      return <CodeBlock code={block} hasCursor={hasCursor} />
+      return <CodeBlock key={index} code={block} hasCursor={hasCursor} />
     case 'table':
-      return <TableBlock table={block} hasCursor={hasCursor} />
+      return <TableBlock key={index} table={block} hasCursor={hasCursor} />
     case 'math':
       return (
-        <>
+        <Fragment key={index}>
           <MathBlock math={block} />
           {hasCursor && <Cursor />}
-        </>
+        </Fragment>
       )
     case 'rule':
-      return <View style={[styles.rule, { backgroundColor: colors.separator }]} />
+      return <View key={index} style={[styles.rule, { backgroundColor: colors.separator }]} />
   }
+}
+
+const TopLevelBlock = memo(function TopLevelBlock(props: BlockProps): ReactElement {
+  return renderBlock(props, use(MarkdownContext))
 })
 
 export function renderTopLevelBlock(block: Block, index: number, hasCursor: boolean): ReactElement {
   return (
-    <BlockView
-      key={index}
-      block={block}
-      isFirst={index === 0}
-      isInList={false}
-      hasCursor={hasCursor}
-    />
+    <TopLevelBlock key={index} block={block} index={index} isInList={false} hasCursor={hasCursor} />
   )
 }
 

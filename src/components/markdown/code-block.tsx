@@ -18,7 +18,7 @@ import { type ColorName, MIN_TOUCH_SIZE, radius, spacing, typography } from '@/t
 
 import { Cursor } from './cursor'
 import { MarkdownContext } from './markdown-context'
-import { GROUP_SIZE, NodeList } from './node-list'
+import { GROUP_SIZE, renderNodeList } from './node-list'
 import { holdsPassageStart, PassageAnchor, renderHighlightedText } from './passage-highlight'
 import { SidewaysScroll } from './sideways-scroll'
 import { useHighlighter } from './use-highlighter'
@@ -118,12 +118,7 @@ export function CodeBlock({ code, hasCursor }: { code: Code; hasCursor: boolean 
         </Text>
       )}
       <SidewaysScroll contentContainerStyle={styles.content}>
-        <NodeList
-          nodes={code.lines}
-          renderNode={renderLine}
-          hasCursor={hasCursor}
-          Group={LineGroup}
-        />
+        {renderNodeList({ nodes: code.lines, renderNode: renderLine, hasCursor, Group: LineGroup })}
       </SidewaysScroll>
       {onShareCode && finishedText !== null && (
         <IconButton

@@ -93,27 +93,25 @@ function renderInline(
   )
 }
 
-interface InlineTextProps extends TextProps {
+interface InlineTextProps extends Pick<TextProps, 'role' | 'selectable' | 'style'> {
   inlines: Inline[]
   variant: TextVariant
   hasCursor: boolean
 }
 
-export function InlineText({
-  inlines,
-  variant,
-  hasCursor,
-  style,
-  ...props
-}: InlineTextProps): ReactElement {
-  const context = use(MarkdownContext)
+export function renderInlineText(
+  { inlines, variant, hasCursor, role, selectable = true, style }: InlineTextProps,
+  context: MarkdownContextValue,
+  key?: number,
+): ReactElement {
   const children = inlines.map((inline, index) => renderInline(inline, index, variant, context))
   if (hasCursor) children.push(<Cursor key="cursor" />)
   const hasTallMath = inlines.some((inline) => inline.type === 'math' && TALL_TEX.test(inline.text))
   return (
     <Text
-      selectable
-      {...props}
+      key={key}
+      selectable={selectable}
+      role={role}
       style={[
         variant,
         { color: context.theme.colors.primary },
@@ -125,6 +123,10 @@ export function InlineText({
       {children.length === 1 ? children[0] : children}
     </Text>
   )
+}
+
+export function InlineText(props: InlineTextProps): ReactElement {
+  return renderInlineText(props, use(MarkdownContext))
 }
 
 const styles = StyleSheet.create({

@@ -1,19 +1,19 @@
 import Square from 'lucide-react-native/icons/square'
 import SquareCheck from 'lucide-react-native/icons/square-check'
-import { memo, type ReactElement, use } from 'react'
+import type { ReactElement } from 'react'
 import { StyleSheet, Text, View } from 'react-native'
 
 import { Icon } from '@/components/ui/icon'
 import { radius, spacing, typography } from '@/theme/tokens'
 
-import { MarkdownContext } from './markdown-context'
+import type { MarkdownContextValue } from './markdown-context'
 
 const BULLET_SIZE = 5
 const CHECKBOX_SIZE = 16
 const MARKER_WIDTH = 22
 const DIGIT_WIDTH = 9
 
-interface ListMarkerProps {
+interface ListMarkerOptions {
   /** Null in a bullet list. */
   number: number | null
   /** The digits of the list's last number, so that all its items align. */
@@ -23,9 +23,10 @@ interface ListMarkerProps {
   isRightToLeft: boolean
 }
 
-export const ListMarker = memo(function ListMarker(props: ListMarkerProps): ReactElement {
-  const { number, digitCount, isChecked, isNested, isRightToLeft } = props
-  const { theme, fontScale } = use(MarkdownContext)
+export function renderListMarker(
+  { number, digitCount, isChecked, isNested, isRightToLeft }: ListMarkerOptions,
+  { theme, fontScale }: MarkdownContextValue,
+): ReactElement {
   const minWidth = (MARKER_WIDTH + (digitCount - 1) * DIGIT_WIDTH) * fontScale
   const height = typography.answer.lineHeight * fontScale
 
@@ -71,7 +72,7 @@ export const ListMarker = memo(function ListMarker(props: ListMarkerProps): Reac
       {`${number}.`}
     </Text>
   )
-})
+}
 
 const styles = StyleSheet.create({
   number: { ...typography.answer, fontVariant: ['tabular-nums'] },

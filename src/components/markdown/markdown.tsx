@@ -11,7 +11,7 @@ import { useTheme } from '@/theme/use-theme'
 import { renderTopLevelBlock } from './blocks'
 import { Cursor } from './cursor'
 import { CursorColorContext, MarkdownContext } from './markdown-context'
-import { NodeList } from './node-list'
+import { renderNodeList } from './node-list'
 
 /** Views are not recycled within one answer, so a longer one is revealed a page at a time. */
 const PAGE_LENGTH = 60_000
@@ -60,7 +60,7 @@ export const Markdown = memo(function Markdown(props: MarkdownProps): ReactEleme
     <MarkdownContext value={context}>
       <CursorColorContext value={cursorColor}>
         <View style={styles.document}>
-          <NodeList nodes={blocks} renderNode={renderTopLevelBlock} hasCursor={hasCursor} />
+          {renderNodeList({ nodes: blocks, renderNode: renderTopLevelBlock, hasCursor })}
           {hasCursor && blocks.length === 0 && <Cursor />}
           {isTruncated && (
             <Button

@@ -63,6 +63,15 @@ function isSameRange<Node>(previous: NodeRangeProps<Node>, next: NodeRangeProps<
 const MemoizedNodeRange = memo(NodeRange, isSameRange) as typeof NodeRange
 
 /** Renders a growing array as memoized ranges, so that an update visits only the last range. */
-export function NodeList<Node>(props: NodeListProps<Node>): ReactNode {
-  return renderRange({ ...props, start: 0, end: props.nodes.length, step: GROUP_SIZE })
+export function renderNodeList<Node>(props: NodeListProps<Node>): ReactNode {
+  const { nodes, renderNode, hasCursor, Group } = props
+  return renderRange({
+    nodes,
+    renderNode,
+    hasCursor,
+    Group,
+    start: 0,
+    end: nodes.length,
+    step: GROUP_SIZE,
+  })
 }

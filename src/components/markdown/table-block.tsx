@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native'
 import { listRuns, type Table, type TableRow } from '@/domain/markdown/tree'
 import { fontFamilies, spacing, typography } from '@/theme/tokens'
 
-import { InlineText } from './inline-text'
+import { renderInlineText } from './inline-text'
 import { MarkdownContext } from './markdown-context'
-import { NodeList } from './node-list'
+import { renderNodeList } from './node-list'
 import { holdsPassageStart, PassageAnchor } from './passage-highlight'
 import { SidewaysScroll } from './sideways-scroll'
 import { COLUMN_GAP, type ColumnLayout, getColumnLayouts } from './table-layout'
@@ -25,25 +25,29 @@ interface RowProps {
 }
 
 const Row = memo(function Row({ row, columns, isHeader, hasCursor }: RowProps): ReactElement {
-  const { theme, fontScale, passageRanges } = use(MarkdownContext)
+  const context = use(MarkdownContext)
+  const { theme, fontScale, passageRanges } = context
   const emptyColumns = columns.slice(row.length)
   return (
     <View role="row" style={[styles.row, { borderColor: theme.colors.separator }]}>
-      {columns.slice(0, row.length).map(({ alignment, minWidth, flexGrow }, index) => (
-        <InlineText
-          key={index}
-          role={isHeader ? 'columnheader' : 'cell'}
-          inlines={row[index] ?? []}
-          variant={isHeader ? HEADER_VARIANT : typography.compact}
-          hasCursor={hasCursor && index === row.length - 1}
-          style={{
-            flexGrow,
-            paddingRight: index < columns.length - 1 ? COLUMN_GAP : 0,
-            textAlign: alignment,
-            width: minWidth * fontScale,
-          }}
-        />
-      ))}
+      {columns.slice(0, row.length).map(({ alignment, minWidth, flexGrow }, index) =>
+        renderInlineText(
+          {
+            role: isHeader ? 'columnheader' : 'cell',
+            inlines: row[index] ?? [],
+            variant: isHeader ? HEADER_VARIANT : typography.compact,
+            hasCursor: hasCursor && index === row.length - 1,
+            style: {
+              flexGrow,
+              paddingRight: index < columns.length - 1 ? COLUMN_GAP : 0,
+              textAlign: alignment,
+              width: minWidth * fontScale,
+            },
+          },
+          context,
+          index,
+        ),
+      )}
       {emptyColumns.length > 0 && (
         <View
           style={{
@@ -78,7 +82,7 @@ export function TableBlock({
   return (
     <SidewaysScroll role="table" contentContainerStyle={[styles.content, { minWidth }]}>
       <Row isHeader row={table.header} columns={columns} hasCursor={false} />
-      <NodeList nodes={table.rows} renderNode={renderRow} hasCursor={hasCursor} />
+      {renderNodeList({ nodes: table.rows, renderNode: renderRow, hasCursor })}
     </SidewaysScroll>
   )
 }

@@ -94,6 +94,7 @@ describe('identity', () => {
 
   test.each([
     ['block', 'a\n\nb\n', '\nc'],
+    ['block above a growing paragraph', '- a\n\nb', ' c'],
     ['list item', '- a\n- b\n', '- c\n\nd\n'],
     ['table row', '|h|\n|-|\n|a|\n|b|\n', '|c|\n\nd\n'],
     ['code line', '```\na\n', 'b\n```\nd\n'],

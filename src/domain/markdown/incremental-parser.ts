@@ -52,12 +52,6 @@ function removeLastChildren(block: Block, count: number): Block {
   return block
 }
 
-/** Prose that waits for the next block's first line keeps its identity, which saves a render. */
-function isSameProse(block: Block, other: Block | undefined): boolean {
-  const isProse = block.type === 'paragraph' || block.type === 'heading' || block.type === 'quote'
-  return isProse && JSON.stringify(block) === JSON.stringify(other)
-}
-
 function parseTail(previous: ParserState, text: string, isStreaming: boolean): ParserState {
   const appendedText = text.slice(previous.text.length)
   const source = (previous.tailSource + appendedText).replace(TERMINATED_CARRIAGE_RETURN, '\n')
@@ -68,8 +62,6 @@ function parseTail(previous: ParserState, text: string, isStreaming: boolean): P
   if (previous.openBlock && tailBlocks[0]) {
     tailBlocks[0] = appendChildren(previous.openBlock, tailBlocks[0])
   }
-  const previousBlock = previous.blocks[previous.finishedBlocks.length]
-  if (previousBlock && isSameProse(previousBlock, tailBlocks[0])) tailBlocks[0] = previousBlock
 
   const blocks = previous.finishedBlocks.concat(tailBlocks)
   const state = { ...previous, text, tailSource: source, blocks }

@@ -24,6 +24,13 @@ function isBoundaryFinal(token: Token, lines: string[]): boolean {
   return lastDecidingIndex < lines.length - 1
 }
 
+/** True if `token` starts a block whatever follows, although the block's type may still change. */
+function isAfterBlankLine({ map }: Token, lines: string[]): boolean {
+  if (!map || lines[map[0] - 1] !== '') return false
+  // A line of only these characters can still become an item of a list above it.
+  return /[^\s\d.)*+-]/.test(lines[map[0]] ?? '')
+}
+
 type InteriorPoint = Omit<ResumePoint, 'blockIndex'> | null
 
 function findPointInList(tokens: Token[], lines: string[]): InteriorPoint {
@@ -61,12 +68,15 @@ function findPointInFence(fence: Token, openingIndex: number, lines: string[]): 
   }
 }
 
-/** Returns null if not even the first block's type is final. `lines` is the source of `tokens`. */
+/** Returns null if not even the first block's start is final. `lines` is the source of `tokens`. */
 export function findResumePoint(tokens: Token[], lines: string[]): ResumePoint | null {
   const openers = tokens.filter((token) => token.level === 0 && token.nesting !== -1)
-  const blockIndex = openers.findLastIndex((token) => isBoundaryFinal(token, lines))
+  const blockIndex = openers.findLastIndex(
+    (token) => isBoundaryFinal(token, lines) || isAfterBlankLine(token, lines),
+  )
   const opener = openers[blockIndex]
   if (!opener?.map) return null
+  if (!isBoundaryFinal(opener, lines)) return { blockIndex, lineIndex: opener.map[0] }
 
   const nextOpener = openers[blockIndex + 1]
   const blockTokens = tokens.slice(tokens.indexOf(opener), nextOpener && tokens.indexOf(nextOpener))

@@ -1,4 +1,10 @@
-import MarkdownIt, { type Env, type StateBlock, type StateCore, type Token } from 'markdown-it'
+import MarkdownIt, {
+  type Env,
+  type StateBlock,
+  type StateCore,
+  type StateInline,
+  type Token,
+} from 'markdown-it'
 import cjkFriendly from 'markdown-it-cjk-friendly'
 
 import { addMathSyntax, pushParagraph, readLine } from './math-syntax'
@@ -14,6 +20,19 @@ function tokenizeTooDeepLine(state: StateBlock, lineIndex: number): boolean {
   return true
 }
 
+/** Text up to the next of the characters that markdown-it reserves for inline rules. */
+const PLAIN_TEXT = /[^\n!#$%&*+\-:<=>@[\\\]^_`{}~]+/y
+
+/** Equals markdown-it's `text` rule, whose function call for each character is slow without a JIT. */
+function tokenizePlainText(state: StateInline, isSilent: boolean): boolean {
+  PLAIN_TEXT.lastIndex = state.pos
+  if (!PLAIN_TEXT.test(state.src)) return false
+  const end = Math.min(PLAIN_TEXT.lastIndex, state.posMax)
+  if (!isSilent) state.pending += state.src.slice(state.pos, end)
+  state.pos = end
+  return true
+}
+
 function runBlockTokenEditor({ env, tokens }: StateCore): void {
   if (typeof env.editBlockTokens === 'function') env.editBlockTokens(tokens)
 }
@@ -22,6 +41,7 @@ const markdownIt = new MarkdownIt({ html: false, linkify: true, maxNesting: 32 }
   .use(cjkFriendly)
   .use(addMathSyntax)
 markdownIt.block.ruler.before('blockquote', 'too_deep_line', tokenizeTooDeepLine)
+markdownIt.inline.ruler.at('text', tokenizePlainText)
 markdownIt.core.ruler.before('inline', 'edit_block_tokens', runBlockTokenEditor)
 // The inline rule links every URL with a scheme. The core rule would also link `main.py`.
 markdownIt.core.ruler.disable('linkify')
