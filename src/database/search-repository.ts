@@ -90,28 +90,31 @@ export function scanMessages(
     .orderBy(desc(MESSAGE_ROW_ID))
 }
 
-/** Resolves to the conversation and the message of each hit, in the order of `hits`. */
-export async function loadMessageHits(
+/** Resolves to the conversation of each hit, in the order of `hits`. */
+export async function loadHitConversations(
   session: Session,
   hits: readonly MessageHit[],
-): Promise<
-  { conversation: ConversationSummary; message: Pick<Message, 'id' | 'role' | 'text'> }[]
-> {
+): Promise<{ conversation: ConversationSummary; messageId: string }[]> {
   if (hits.length === 0) return []
   const conversationIds = hits.map((hit) => hit.conversationId)
-  const messageIds = hits.map((hit) => hit.messageId)
   const summaries = await listConversationSummaries(
     session,
     inArray(conversations.id, conversationIds),
     hits.length,
   )
-  const messageRows = await session
-    .select({ id: messages.id, role: messages.role, text: messages.text })
-    .from(messages)
-    .where(inArray(messages.id, messageIds))
-  return hits.flatMap((hit) => {
-    const conversation = summaries.find((summary) => summary.id === hit.conversationId)
-    const message = messageRows.find((row) => row.id === hit.messageId)
-    return conversation && message ? [{ conversation, message }] : []
+  return hits.flatMap(({ conversationId, messageId }) => {
+    const conversation = summaries.find((summary) => summary.id === conversationId)
+    return conversation ? [{ conversation, messageId }] : []
   })
+}
+
+export function findMessageText(
+  session: Session,
+  messageId: string,
+): Promise<Pick<Message, 'role' | 'text'> | undefined> {
+  return session
+    .select({ role: messages.role, text: messages.text })
+    .from(messages)
+    .where(eq(messages.id, messageId))
+    .get()
 }

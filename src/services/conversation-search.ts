@@ -1,7 +1,8 @@
 import type { Session } from '@/database/database'
 import {
   findLastMessageRowId,
-  loadMessageHits,
+  findMessageText,
+  loadHitConversations,
   type MessageHit,
   scanMessages,
   scanTitles,
@@ -31,8 +32,14 @@ export interface SearchCursor {
   listedIds: string[]
 }
 
+interface SearchMatch {
+  conversation: ConversationSummary
+  /** Absent if the title matches. */
+  messageId?: string
+}
+
 interface SearchBatch {
-  results: SearchResult[]
+  matches: SearchMatch[]
   nextPosition: ScanPosition | null
 }
 
@@ -59,7 +66,7 @@ async function searchTitleBatch(
 ): Promise<SearchBatch> {
   const { matches, nextCursor } = await scanTitles(session, query, olderThan, MAX_PAGE_SIZE)
   return {
-    results: matches.map((conversation) => ({ conversation })),
+    matches: matches.map((conversation) => ({ conversation })),
     nextPosition: nextCursor
       ? { phase: 'titles', olderThan: nextCursor }
       : { phase: 'messages', lastRowId: await findLastMessageRowId(session) },
@@ -85,15 +92,33 @@ async function searchMessageBatch(
     await scanMessages(session, query, lastRowId),
     listedIds,
   )
-  const rows = await loadMessageHits(session, hits.slice(0, MAX_PAGE_SIZE))
+  const matches = await loadHitConversations(session, hits.slice(0, MAX_PAGE_SIZE))
   const nextRowId = hits[MAX_PAGE_SIZE]?.rowId ?? lastRowId - SEARCH_BATCH_SIZE
   return {
-    results: rows.flatMap(({ conversation, message: { id, role, text } }) => {
-      const snippet = createSnippet({ text, isMarkdown: role === 'assistant' }, query)
-      return snippet ? [{ conversation, messageMatch: { messageId: id, snippet } }] : []
-    }),
+    matches,
     nextPosition: nextRowId > 0 ? { phase: 'messages', lastRowId: nextRowId } : null,
   }
+}
+
+/** One read for each message, so that the JavaScript thread takes input between two snippets. */
+async function loadResults(
+  services: Services,
+  matches: SearchMatch[],
+  query: string,
+): Promise<SearchResult[]> {
+  const results: SearchResult[] = []
+  for (const { conversation, messageId } of matches) {
+    if (!messageId) {
+      results.push({ conversation })
+      continue
+    }
+    const message = await services.database.read((session) => findMessageText(session, messageId))
+    const snippet =
+      message &&
+      createSnippet({ text: message.text, isMarkdown: message.role === 'assistant' }, query)
+    if (snippet) results.push({ conversation, messageMatch: { messageId, snippet } })
+  }
+  return results
 }
 
 /**
@@ -107,11 +132,12 @@ export async function searchConversations(
   signal: AbortSignal,
 ): Promise<SearchPage> {
   const { position, listedIds } = cursor
-  const { results, nextPosition } = await services.database.read((session) =>
+  const { matches, nextPosition } = await services.database.read((session) =>
     position.phase === 'titles'
       ? searchTitleBatch(session, normalizedQuery, position.olderThan)
       : searchMessageBatch(session, normalizedQuery, position.lastRowId, listedIds),
   )
+  const results = await loadResults(services, matches, normalizedQuery)
   const nextCursor = nextPosition && {
     position: nextPosition,
     listedIds: [...listedIds, ...results.map((result) => result.conversation.id)],
