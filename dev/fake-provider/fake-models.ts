@@ -14,7 +14,6 @@ const FAKE_MODELS: Record<ProviderId, FakeModel[]> = {
   openai: [
     { modelId: 'gpt-6.3-astra', displayName: 'GPT-6.3 Astra' },
     { modelId: 'gpt-6.2-sol', displayName: 'GPT-6.2 Sol' },
-    { modelId: 'gpt-6.1-terra', displayName: 'GPT-6.1 Terra' },
     { modelId: 'gpt-6-luna', displayName: 'GPT-6 Luna' },
     { modelId: 'gpt-image-2', displayName: 'GPT Image 2', ...IMAGE_ONLY },
   ],

@@ -43,15 +43,18 @@ export function ImageFlattener(): ReactElement | null {
   const svgRef = useRef<Svg>(null)
   if (!job) return null
   const { uri, width, height, onFlattened } = job
+  // The view needs one device pixel for each image pixel, and at least one point a side.
+  const pixelsPerPoint = Math.min(PixelRatio.get(), width, height)
   return (
     <View aria-hidden style={styles.surface}>
       <Svg
         key={uri}
         ref={svgRef}
-        width={Math.ceil(width / PixelRatio.get())}
-        height={Math.ceil(height / PixelRatio.get())}
+        width={width / pixelsPerPoint}
+        height={height / pixelsPerPoint}
         viewBox={`0 0 ${width} ${height}`}
         preserveAspectRatio="none"
+        style={styles.canvas}
       >
         <Rect width={width} height={height} fill="white" />
         <Image
@@ -67,4 +70,5 @@ export function ImageFlattener(): ReactElement | null {
 
 const styles = StyleSheet.create({
   surface: { height: 1, overflow: 'hidden', pointerEvents: 'none', position: 'absolute', width: 1 },
+  canvas: { flexShrink: 0 },
 })

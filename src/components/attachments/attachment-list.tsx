@@ -14,7 +14,7 @@ import { FileCard, TILE_SIZE } from './file-card'
 
 const BADGE_SIZE = 22
 /** How far the remove button's target extends past the tile's top and right edges. */
-const TARGET_OVERHANG = 14
+const TARGET_OVERHANG = 18
 
 interface RemovableItemProps {
   fileName: string
@@ -108,13 +108,13 @@ export function AttachmentList(props: AttachmentListProps): ReactElement | null 
 }
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 0 },
+  list: { flexGrow: 0, marginTop: -spacing.xs },
   content: { paddingBottom: spacing.xs, paddingLeft: spacing.md },
   item: { paddingRight: TARGET_OVERHANG, paddingTop: TARGET_OVERHANG },
   removeButton: {
     alignItems: 'flex-end',
     height: MIN_TOUCH_SIZE,
-    padding: spacing.sm - 1,
+    padding: spacing.md - 1,
     position: 'absolute',
     right: 0,
     top: 0,

@@ -56,7 +56,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     inset: spacing.xs,
     justifyContent: 'center',
-    opacity: 0.96,
     pointerEvents: 'none',
     position: 'absolute',
   },

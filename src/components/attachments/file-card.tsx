@@ -8,9 +8,9 @@ import { MAX_CHROME_FONT_SCALE, radius, spacing } from '@/theme/tokens'
 import { useTheme } from '@/theme/use-theme'
 
 /** The height of a file card, and the side of a thumbnail beside it. */
-export const TILE_SIZE = 56
+export const TILE_SIZE = 60
 
-const ICON_TILE_SIZE = 38
+const ICON_TILE_SIZE = 42
 const MAX_CARD_WIDTH = 232
 
 interface FileCardProps {

@@ -67,6 +67,7 @@ export function ZoomableImage({ ref, uri, label, aspectRatio }: ZoomableImagePro
   }))
 
   const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
+    'worklet'
     const nextScale = clamp(scale.get() * scaleChange, 1, MAX_SCALE)
     const offsets = calculateOffsets(nextScale, focalX, focalY)
     offsetX.set(offsets.x)
@@ -76,12 +77,14 @@ export function ZoomableImage({ ref, uri, label, aspectRatio }: ZoomableImagePro
   const pan = Gesture.Pan()
     .averageTouches(true)
     .onChange(({ changeX, changeY }) => {
+      'worklet'
       offsetX.set(clampOffset(offsetX.get() + changeX, width * scale.get(), viewport.width))
       offsetY.set(clampOffset(offsetY.get() + changeY, height * scale.get(), viewport.height))
     })
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
     .onEnd(({ x, y }, isRecognized) => {
+      'worklet'
       if (isRecognized) toggleZoomAt(x, y)
     })
   const zoomStyle = useAnimatedStyle(() => ({

@@ -26,7 +26,7 @@ export function AttachmentBanners({
   const services = useServices()
   const { height } = useWindowDimensions()
   const failureText = useStore(services.attachments.failures, (failures) =>
-    failures[conversationId]?.join('\n'),
+    failures[conversationId]?.join('\n\n'),
   )
   const announcement = failureText ?? warningText
 

@@ -18,11 +18,11 @@ import { MAX_READING_WIDTH, MIN_TOUCH_SIZE, spacing, typography } from '@/theme/
 import { useTheme } from '@/theme/use-theme'
 
 import { AttachmentBanners } from './attachment-banners'
-import { useDraftAttachments } from './use-draft-attachments'
 import { BudgetQuestion } from './budget-question'
 import { ComposerBanners } from './composer-banners'
 import { EstimateButton } from './estimate-button'
 import { SendButton } from './send-button'
+import { useDraftAttachments } from './use-draft-attachments'
 import { usePromptSubmission } from './use-prompt-submission'
 import { useReplyEstimates } from './use-reply-estimates'
 

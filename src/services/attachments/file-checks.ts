@@ -54,7 +54,7 @@ export function assertPdfContent(bytes: Uint8Array): void {
   )
 }
 
-/** Decodes UTF-8, or UTF-16 with a byte order mark, and changes each line ending to LF. */
+/** Decodes UTF-8, or UTF-16 with a byte order mark, to LF line endings and no trailing whitespace. */
 export async function decodeTextFile(bytes: Uint8Array): Promise<string> {
   const { legacyHookDecode } = await import('@exodus/bytes/encoding-lite.js')
   const text = legacyHookDecode(bytes, 'utf-8')
@@ -65,5 +65,5 @@ export async function decodeTextFile(bytes: Uint8Array): Promise<string> {
     )
   }
   if (text.trim() === '') throw createEmptyFileError()
-  return text.replace(/\r\n?/g, '\n')
+  return text.replace(/\r\n?/g, '\n').trimEnd()
 }

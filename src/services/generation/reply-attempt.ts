@@ -1,6 +1,6 @@
+import type { Attachment } from '@/domain/attachment'
 import type { Thread, Turn } from '@/domain/conversation'
 import type { Message } from '@/domain/message'
-import type { Attachment } from '@/domain/attachment'
 
 import type { ContentReader } from '../attachments/content-reader'
 
