@@ -4,6 +4,12 @@ import { CHROMIUM_LAUNCH_OPTIONS } from './e2e/support/chromium'
 
 const PREVIEW_URL = 'http://localhost:8081'
 
+const SCREEN_SCENARIOS = {
+  testDir: 'e2e/screenshots',
+  testMatch: '*.screens.ts',
+  fullyParallel: true,
+}
+
 export default defineConfig({
   // The first page load waits for Metro to bundle the app.
   timeout: 240_000,
@@ -20,12 +26,8 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
-    {
-      name: 'screenshots',
-      testDir: 'e2e/screenshots',
-      testMatch: '*.screens.ts',
-      fullyParallel: true,
-    },
+    { name: 'screenshots', ...SCREEN_SCENARIOS },
+    { name: 'accessibility', ...SCREEN_SCENARIOS, grep: /phone-/ },
   ],
   webServer: {
     command: 'npm run dev',

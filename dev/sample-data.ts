@@ -76,10 +76,10 @@ export async function seedSampleData(dependencies: AppDependencies): Promise<voi
     ...dependencies,
     networkMonitor: { subscribe: () => undefined },
     appStateMonitor: { subscribe: () => undefined },
-    getTime: () => Math.round(simulatedTime),
+    getTime: () => simulatedTime,
     createChatProvider: (providerId, apiKey) =>
       createFakeProvider(providerId, apiKey, async (delayMs) => {
-        simulatedTime += delayMs / Math.max(services.tasks.getState().length, 1)
+        simulatedTime += delayMs
       }),
   })
   for (const providerId of PROVIDER_IDS) await saveApiKey(services, providerId, TEST_KEYS.ok)

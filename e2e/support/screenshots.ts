@@ -1,5 +1,7 @@
 import { type Page, test } from '@playwright/test'
 
+import { scanAccessibility } from './accessibility'
+
 const VIEWPORTS = {
   phone: { width: 390, height: 844 },
   small: { width: 320, height: 568 },
@@ -13,7 +15,8 @@ type CaptureScreen = (name: string) => Promise<void>
 
 /**
  * Runs `scenario` at each size, light and dark. `captureScreen(name)` writes
- * `screenshots/<size>-<scheme>/<name>.png`. Select one variant with `--grep phone-light`.
+ * `screenshots/<size>-<scheme>/<name>.png`. Select one variant with `--grep phone-light`. In the
+ * `accessibility` project it scans the screen instead.
  */
 export function defineScreenshots(
   title: string,
@@ -27,7 +30,8 @@ export function defineScreenshots(
         await page.emulateMedia({ colorScheme })
         await scenario(page, async (name) => {
           await page.waitForTimeout(SETTLE_MS)
-          await page.screenshot({ path: `screenshots/${variant}/${name}.png` })
+          if (test.info().project.name === 'accessibility') await scanAccessibility(page, name)
+          else await page.screenshot({ path: `screenshots/${variant}/${name}.png` })
         })
       })
     }

@@ -18,9 +18,12 @@ export const COST_TOTAL_COLUMNS = {
     ),
 }
 
-/** Does nothing if the attempt already has a record. */
+/** Replaces the attempt's record if it already has one. */
 export async function insertUsageRecord(session: Session, record: UsageRecord): Promise<void> {
-  await session.insert(usageRecords).values(record).onConflictDoNothing()
+  await session
+    .insert(usageRecords)
+    .values(record)
+    .onConflictDoUpdate({ target: usageRecords.attemptId, set: record })
 }
 
 async function sumCostWhere(session: Session, condition: SQL): Promise<Cost> {

@@ -6,6 +6,8 @@ import type { ConversationMode } from '@/domain/conversation'
 export interface PassageTarget {
   messageId: string
   passage: string
+  /** Distinguishes two requests for the same passage on a screen that stays open. */
+  revealId?: string
 }
 
 /** A conversation that does not exist yet has the same route: its first prompt creates it. */
@@ -19,7 +21,12 @@ export function getConversationHref(
 }
 
 export function useConversationParams(): { conversationId: string } & Partial<PassageTarget> {
-  return useLocalSearchParams<{ conversationId: string; messageId?: string; passage?: string }>()
+  return useLocalSearchParams<{
+    conversationId: string
+    messageId?: string
+    passage?: string
+    revealId?: string
+  }>()
 }
 
 /** Leaves the conversation, which keeps its draft and its running replies. */

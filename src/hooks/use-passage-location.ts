@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query'
+import { keepPreviousData, useQuery } from '@tanstack/react-query'
 
 import { findMessage } from '@/database/message-repository'
 
@@ -13,15 +13,22 @@ export interface PassageLocation extends PassageTarget {
 /** Returns where the passage that the route names is, or undefined if it names none. */
 export function usePassageLocation(): PassageLocation | undefined {
   const services = useServices()
-  const { messageId, passage = '' } = useConversationParams()
+  const { messageId, passage = '', revealId } = useConversationParams()
   const { data } = useQuery({
-    queryKey: ['passage', messageId, passage],
+    queryKey: ['passage', messageId, passage, revealId],
+    placeholderData: keepPreviousData,
     queryFn: async () => {
       if (!messageId) return null
       const found = await services.database.read((session) => findMessage(session, messageId))
       if (!found) return null
       const { message, turn } = found
-      return { messageId, passage, threadId: message.threadId, turnPosition: turn.position }
+      return {
+        messageId,
+        passage,
+        revealId,
+        threadId: message.threadId,
+        turnPosition: turn.position,
+      }
     },
   })
   return data ?? undefined

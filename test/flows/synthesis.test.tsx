@@ -222,7 +222,7 @@ test('a failed Regenerate shows its error above the earlier synthesis', async ()
 
 test('a synthesis that could not be saved is still there when the sheet reopens', async () => {
   const { device, finishSynthesis } = await startManualSynthesis()
-  jest.spyOn(device.connection, 'query').mockRejectedValueOnce(new Error('disk is full'))
+  await device.connection.execute('PRAGMA query_only = ON')
   await finishSynthesis({ consensus: 'They agree.' })
   await pressAndSettle('Close synthesis')
 

@@ -12,7 +12,10 @@ import { encodeStream, type ScriptedReply } from './wire-formats'
 
 const LOOPBACK_ADDRESS = '127.0.0.1'
 
-const PROVIDER_APIS: Record<ProviderId, { host: string; listPath: string; streamPath: RegExp }> = {
+export const PROVIDER_APIS: Record<
+  ProviderId,
+  { host: string; listPath: string; streamPath: RegExp }
+> = {
   openai: { host: 'api.openai.com', listPath: '/v1/models', streamPath: /^\/v1\/responses$/ },
   anthropic: { host: 'api.anthropic.com', listPath: '/v1/models', streamPath: /^\/v1\/messages$/ },
   google: {

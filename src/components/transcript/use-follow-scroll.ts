@@ -90,7 +90,7 @@ export function useFollowScroll(options: FollowScrollOptions): FollowScroll {
   }
 
   const scrollViewProps: ScrollViewProps = {
-    scrollEventThrottle: 32,
+    scrollEventThrottle: 16,
     onScroll: (event) => handleScroll(event.nativeEvent),
     onLayout(event) {
       position.current.viewportHeight = event.nativeEvent.layout.height

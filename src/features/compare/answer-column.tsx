@@ -47,7 +47,7 @@ export const AnswerColumn = memo(function AnswerColumn(props: AnswerColumnProps)
         <ColumnMenu thread={thread} latestReply={reply} onChooseModel={openPicker} />
       </View>
       <Transcript
-        key={location && location.messageId + location.passage}
+        key={location && location.messageId + location.revealId}
         thread={thread}
         latestExchange={latestExchange}
         initialLocation={location ?? locateLatestReply(latestExchange)}

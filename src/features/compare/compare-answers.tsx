@@ -1,8 +1,7 @@
-import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react'
+import { type ReactElement, useRef, useState } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { useRevealId } from '@/hooks/synthesis-route'
 import { type PassageLocation, usePassageLocation } from '@/hooks/use-passage-location'
 import { useStableCallback } from '@/hooks/use-stable-callback'
 import type { ConversationDetail } from '@/services/conversations'
@@ -38,17 +37,11 @@ export function CompareAnswers(props: CompareAnswersProps): ReactElement {
     threads.findIndex((thread) => thread.id === threadId)
 
   const location = usePassageLocation()
-  const revealId = useRevealId()
-  const [shown, setShown] = useState<{ location?: PassageLocation; revealId?: string }>({})
-  // A column scrolls to its passage on mount, so the same passage again needs a new mount.
-  const [repeatCount, setRepeatCount] = useState(0)
-  if (location !== shown.location || revealId !== shown.revealId) {
-    setShown({ location, revealId })
+  const [shownLocation, setShownLocation] = useState<PassageLocation>()
+  if (location !== shownLocation) {
+    setShownLocation(location)
     if (location) setFirstVisibleIndex(findColumnIndex(location.threadId))
-    if (location && location === shown.location) setRepeatCount(repeatCount + 1)
   }
-  const showColumns = useEffectEvent(onShowColumns)
-  useEffect(() => showColumns(), [revealId])
 
   const openColumn = useStableCallback((threadId: string) => {
     setFirstVisibleIndex(findColumnIndex(threadId))
@@ -78,7 +71,6 @@ export function CompareAnswers(props: CompareAnswersProps): ReactElement {
           <CompareOverview detail={detail} onOpenColumn={openColumn} />
         ) : (
           <CompareColumns
-            key={repeatCount}
             ref={columnsRef}
             detail={detail}
             layout={layout}

@@ -8,6 +8,7 @@ import {
 } from 'react'
 import { AccessibilityInfo, ScrollView, StyleSheet } from 'react-native'
 
+import { InViewContext } from '@/components/message/in-view-context'
 import type { PassageLocation } from '@/hooks/use-passage-location'
 import type { ConversationDetail } from '@/services/conversations'
 
@@ -66,15 +67,18 @@ export function CompareColumns({ ref, ...props }: CompareColumnsProps): ReactEle
     >
       {detail.threads.map((thread, index) => {
         const latestExchange = detail.latestExchanges[index]
+        const isInView =
+          index >= firstVisibleIndex && index < firstVisibleIndex + layout.visibleCount
         return (
           latestExchange && (
-            <AnswerColumn
-              key={thread.id}
-              thread={thread}
-              latestExchange={latestExchange}
-              width={layout.columnWidth}
-              location={location?.threadId === thread.id ? location : undefined}
-            />
+            <InViewContext key={thread.id} value={isInView}>
+              <AnswerColumn
+                thread={thread}
+                latestExchange={latestExchange}
+                width={layout.columnWidth}
+                location={location?.threadId === thread.id ? location : undefined}
+              />
+            </InViewContext>
           )
         )
       })}

@@ -69,11 +69,10 @@ function Comparison({
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible)
   const isShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT
 
-  // The overview lasts only until the route names another passage, which needs its column.
-  const { messageId, passage } = useConversationParams()
-  const passageKey = `${messageId}:${passage}`
-  const [overviewPassageKey, setOverviewPassageKey] = useState<string | null>(null)
-  const isOverview = overviewPassageKey === passageKey
+  // The overview lasts only until the route asks for a passage, which needs its column.
+  const { revealId = '' } = useConversationParams()
+  const [overviewRevealId, setOverviewRevealId] = useState<string | null>(null)
+  const isOverview = overviewRevealId === revealId
 
   const audience = recipients.length === threads.length ? 'all' : `${recipients.length} of`
   return (
@@ -82,7 +81,7 @@ function Comparison({
         <IconButton
           label={isOverview ? 'Show columns' : 'Show overview'}
           icon={isOverview ? Columns3 : Rows3}
-          onPress={() => setOverviewPassageKey(isOverview ? null : passageKey)}
+          onPress={() => setOverviewRevealId(isOverview ? null : revealId)}
         />
         <ConversationMenu target={target} conversation={conversation} />
       </StackHeader>
@@ -90,7 +89,7 @@ function Comparison({
         detail={detail}
         isOverview={isOverview}
         isPromptHidden={isKeyboardVisible}
-        onShowColumns={() => setOverviewPassageKey(null)}
+        onShowColumns={() => setOverviewRevealId(null)}
       />
       <View style={isShort && styles.sharedRow}>
         {!isKeyboardVisible && (

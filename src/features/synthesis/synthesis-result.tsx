@@ -1,3 +1,4 @@
+import { router } from 'expo-router'
 import FileText from 'lucide-react-native/icons/file-text'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import { type ReactElement, type ReactNode, useMemo } from 'react'
@@ -10,7 +11,7 @@ import { describeError } from '@/domain/error-description'
 import type { Message } from '@/domain/message'
 import type { Synthesis, SynthesisSource } from '@/domain/synthesis'
 import { buildClaimSections, listClaimQuotes } from '@/domain/synthesis-claims'
-import { revealPassage } from '@/hooks/synthesis-route'
+import { getConversationHref } from '@/hooks/conversation-route'
 import { useExport } from '@/hooks/use-export'
 import { useServices } from '@/hooks/use-services'
 
@@ -42,7 +43,8 @@ export function SynthesisResult(props: SynthesisResultProps): ReactElement {
   const firstCitedSection = sections.find((section) => section.claims.length > 0)
 
   function showPassage({ messageId }: SynthesisSource, passage: string): void {
-    revealPassage(synthesis.conversationId, { messageId, passage, revealId: createId() })
+    const target = { messageId, passage, revealId: createId() }
+    router.dismissTo(getConversationHref('compare', synthesis.conversationId, target))
   }
 
   return (

@@ -28,13 +28,13 @@ export function createProgressReporter(services: Services, messageId: string): P
 
   function writeCheckpoint(): void {
     if (!latest) return
-    const state = { status: 'streaming' as const, ...latest.measure() }
+    const { text, reasoningText } = latest.progress
+    const state = { status: 'streaming' as const, text, reasoningText, ...latest.measure() }
     publishLiveReply(services, messageId, { state })
     if (!hasUnsavedProgress) return
     hasUnsavedProgress = false
-    const { text, reasoningText } = latest.progress
     services.database
-      .write((session) => updateMessage(session, messageId, { ...state, text, reasoningText }))
+      .write((session) => updateMessage(session, messageId, state))
       .catch(() => {
         // The next checkpoint tries again, and the final write reports a lasting failure.
         hasUnsavedProgress = true

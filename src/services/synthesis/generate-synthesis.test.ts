@@ -230,9 +230,10 @@ describe('the result', () => {
     const { device, startSynthesis, readSynthesis, listRequests } = await startComparison()
     const stream = await startSynthesis()
     await stream.emitText(createReplyJson('Paid'))
-    jest.spyOn(device.connection, 'query').mockRejectedValueOnce(new Error('disk is full'))
+    await device.connection.execute('PRAGMA query_only = ON')
     await stream.finish(USAGE)
     expect(await readSynthesis()).toBeNull()
+    await device.connection.execute('PRAGMA query_only = OFF')
 
     await startSynthesis()
 
@@ -252,4 +253,15 @@ describe('the result', () => {
     expect((await loadTurnSynthesis(restarted, turn.id)).synthesis?.consensus).toBe('First')
     expect((await loadTurnSynthesis(restarted, latestTurn.id)).synthesis).toBeNull()
   })
+})
+
+test('a synthesis that the system ends midway keeps a record of its tokens', async () => {
+  const { device, startSynthesis, terminate } = await startComparison()
+  const stream = await startSynthesis()
+  await stream.emitText('{"consensus": "- The sky')
+
+  await terminate()
+
+  const kinds = await device.connection.query('SELECT kind FROM usage_records', [])
+  expect(kinds).toContainEqual(['synthesis'])
 })

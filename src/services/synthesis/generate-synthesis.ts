@@ -1,5 +1,6 @@
 import type { Turn } from '@/domain/conversation'
 import { describeError } from '@/domain/error-description'
+import type { ReplyMetrics } from '@/domain/message'
 import type { ModelInfo } from '@/domain/model'
 import { RefusalError } from '@/domain/refusal-error'
 import { MIN_SOURCE_COUNT, type SynthesisSections } from '@/domain/synthesis'
@@ -9,6 +10,7 @@ import { assignRandomLabels, listSourceReplies } from '@/domain/synthesis-source
 import type { RequestProgress } from '../generation/request-progress'
 import { runRequest } from '../generation/request-runner'
 import { assertOnline, getUsableModel } from '../generation/usable-model'
+import { recordUsage } from '../generation/usage-recording'
 import { loadModels } from '../model-catalog'
 import type { Services } from '../services'
 import { runTask, stopTasks } from '../tasks'
@@ -33,14 +35,14 @@ async function getSynthesisModel(services: Services): Promise<ModelInfo> {
 
 /** Calls `onSection` as each section's field name arrives in the JSON. */
 function createSectionReporter(
-  onSection: (sectionKey: keyof SynthesisSections) => void,
-): (progress: RequestProgress) => void {
+  onSection: (sectionKey: keyof SynthesisSections, metrics: ReplyMetrics) => void,
+): (progress: RequestProgress, measure: () => ReplyMetrics) => void {
   let scannedLength = 0
-  return ({ text }) => {
+  return ({ text }, measure) => {
     const newText = text.slice(Math.max(scannedLength - SCAN_OVERLAP_LENGTH, 0))
     scannedLength = text.length
     const section = SECTION_LABELS.findLast(({ key }) => newText.includes(`"${key}"`))
-    if (section) onSection(section.key)
+    if (section) onSection(section.key, measure())
   }
 }
 
@@ -65,7 +67,20 @@ async function requestSynthesis(
   const publishSection = (sectionKey: keyof SynthesisSections | null): void =>
     setSynthesisRun(services, turn.id, { status: 'running', sources, sectionKey })
   publishSection(null)
-  const onProgress = createSectionReporter(publishSection)
+  const onProgress = createSectionReporter((sectionKey, metrics) => {
+    publishSection(sectionKey)
+    // The final write replaces this record. It remains if the system ends the app first.
+    const usage = {
+      attemptId,
+      conversationId: turn.conversationId,
+      kind: 'synthesis' as const,
+      model,
+      at: services.dependencies.getTime(),
+    }
+    services.database
+      .write((session) => recordUsage(session, usage, metrics))
+      .catch(() => undefined)
+  })
   const outcome = await runRequest(services, content, { stopSignal, onProgress })
   await finishSynthesis(services, { attemptId, turn, model, sources }, outcome)
 }
