@@ -135,7 +135,7 @@ export const messages = sqliteTable(
     firstTokenMs: integer(),
     reasoningMs: integer(),
     durationMs: integer(),
-    omittedImageCount: integer().notNull().default(0),
+    omittedFileCount: integer().notNull().default(0),
     createdAt: integer().notNull(),
     // Long values come last: SQLite reads through a row's earlier columns to reach a later one.
     /** `text` after `normalizeSearchText`; empty in all but the first copy of a prompt. */

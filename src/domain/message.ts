@@ -37,8 +37,8 @@ export interface Message extends ModelRef, ReplyMetrics {
   attemptId: string | null
   /** The provider's signature of `text`, which a follow-up replays. */
   signature: string | null
-  /** The number of earlier images that the provider's limits excluded from the request. */
-  omittedImageCount: number
+  /** The number of earlier files that the model's limits excluded from the request. */
+  omittedFileCount: number
   createdAt: number
   attachments: Attachment[]
 }

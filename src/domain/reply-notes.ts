@@ -13,8 +13,8 @@ function describeEnding(reply: Message): string | null {
 /** Returns what a reader must know about a reply besides its text and its error. */
 export function listReplyNotes(reply: Message): string[] {
   const omission =
-    reply.omittedImageCount > 0
-      ? `To fit this provider's limits, the request left out ${formatQuantity(reply.omittedImageCount, 'earlier image')}.`
+    reply.omittedFileCount > 0
+      ? `To fit this model's limits, the request left out ${formatQuantity(reply.omittedFileCount, 'earlier file')}.`
       : null
   return [describeEnding(reply), omission].filter((note) => note !== null)
 }

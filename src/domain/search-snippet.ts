@@ -26,7 +26,7 @@ function findSourceOffset(text: string, normalizedOffset: number): number {
 }
 
 /** Splits `text` at the first match of `normalizedQuery`. Returns null if there is none. */
-export function splitAtMatch(text: string, normalizedQuery: string): SearchSnippet | null {
+function splitAtMatch(text: string, normalizedQuery: string): SearchSnippet | null {
   const matchOffset = normalizeSearchText(text).indexOf(normalizedQuery)
   if (matchOffset < 0) return null
   const start = findSourceOffset(text, matchOffset)

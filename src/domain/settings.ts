@@ -28,7 +28,7 @@ export const settingsSchema = z.object({
 export type Settings = z.infer<typeof settingsSchema>
 export type ProviderSettings = z.infer<typeof providerSettingsSchema>
 
-export function isProviderUsable(provider: ProviderSettings): boolean {
+function isProviderUsable(provider: ProviderSettings): boolean {
   return provider.isEnabled && provider.keyStatus === 'configured'
 }
 

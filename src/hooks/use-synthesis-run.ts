@@ -1,9 +1,9 @@
 import { useStore } from 'zustand'
 
-import { getSynthesisRuns, type SynthesisRun } from '@/services/synthesis/synthesis-runs'
+import type { SynthesisRun } from '@/services/synthesis/synthesis-run'
 
 import { useServices } from './use-services'
 
 export function useSynthesisRun(turnId: string): SynthesisRun | undefined {
-  return useStore(getSynthesisRuns(useServices()), (runs) => runs[turnId])
+  return useStore(useServices().synthesisRuns, (runs) => runs[turnId])
 }

@@ -56,6 +56,7 @@ export async function createServices(dependencies: AppDependencies): Promise<Ser
     liveReplies: createStore(() => ({})),
     drafts: createStore(() => drafts),
     attachments: createAttachmentState(),
+    synthesisRuns: createStore(() => ({})),
     notice: createStore<Notice | null>(() => null),
   }
   await loadModels(services)

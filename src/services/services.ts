@@ -9,6 +9,7 @@ import type { Settings } from '@/domain/settings'
 
 import type { AppDependencies } from './app-dependencies'
 import type { AttachmentState } from './attachments/attachment-state'
+import type { SynthesisRun } from './synthesis/synthesis-run'
 
 export interface DeviceState {
   isOnline: boolean
@@ -56,5 +57,7 @@ export interface Services {
   /** Keyed by conversation id. */
   drafts: StoreApi<Record<string, Draft>>
   attachments: AttachmentState
+  /** Keyed by turn id. A run outlives the sheet that started it. */
+  synthesisRuns: StoreApi<Record<string, SynthesisRun>>
   notice: StoreApi<Notice | null>
 }

@@ -57,7 +57,7 @@ CREATE TABLE `messages` (
 	`first_token_ms` integer,
 	`reasoning_ms` integer,
 	`duration_ms` integer,
-	`omitted_image_count` integer DEFAULT 0 NOT NULL,
+	`omitted_file_count` integer DEFAULT 0 NOT NULL,
 	`created_at` integer NOT NULL,
 	`search_text` text DEFAULT '' NOT NULL,
 	`text` text DEFAULT '' NOT NULL,

@@ -11,7 +11,7 @@ import { useServices } from '@/hooks/use-services'
 import { useSynthesisRun } from '@/hooks/use-synthesis-run'
 import { queryKeys } from '@/services/query-keys'
 import { generateSynthesis } from '@/services/synthesis/generate-synthesis'
-import type { SynthesisRun } from '@/services/synthesis/synthesis-runs'
+import type { SynthesisRun } from '@/services/synthesis/synthesis-run'
 
 const RUN_LABELS: Record<SynthesisRun['status'], string> = {
   running: 'Synthesising…',

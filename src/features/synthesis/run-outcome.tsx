@@ -8,7 +8,7 @@ import { Card } from '@/components/ui/card'
 import { ProviderLogo } from '@/components/ui/provider-logo'
 import { getModelName, type ModelRef } from '@/domain/model'
 import { useModels } from '@/hooks/use-models'
-import type { SynthesisRun } from '@/services/synthesis/synthesis-runs'
+import type { SynthesisRun } from '@/services/synthesis/synthesis-run'
 import { spacing } from '@/theme/tokens'
 
 export type EndedRun = Exclude<SynthesisRun, { status: 'running' }>

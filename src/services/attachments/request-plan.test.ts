@@ -125,7 +125,7 @@ test('an earlier image becomes a placeholder for a model that cannot read it', a
   const [reply] = await send('Are you sure?')
 
   expect(getLastParts()[0]).toMatchObject({ text: expect.stringContaining('"photo.heic"') })
-  expect(reply).toMatchObject({ status: 'done', omittedImageCount: 1 })
+  expect(reply).toMatchObject({ status: 'done', omittedFileCount: 1 })
 })
 
 describe("past a provider's limits", () => {
@@ -139,7 +139,7 @@ describe("past a provider's limits", () => {
       part.type === 'image' ? decodeTestImage(Buffer.from(part.base64, 'base64')).width : [],
     )
     expect(sentWidths).toEqual([3, 4, 5])
-    expect(reply?.omittedImageCount).toBe(2)
+    expect(reply?.omittedFileCount).toBe(2)
   })
 
   test('an earlier image is dropped to fit the request size', async () => {
@@ -149,7 +149,7 @@ describe("past a provider's limits", () => {
 
     const [reply] = await send('Second', photo)
 
-    expect(reply).toMatchObject({ status: 'done', omittedImageCount: 1 })
+    expect(reply).toMatchObject({ status: 'done', omittedFileCount: 1 })
   })
 
   test('a newer image is dropped before an older PDF', async () => {

@@ -1,4 +1,4 @@
-import { type Attachment, isImage } from '@/domain/attachment'
+import { type Attachment, canReadAttachment, isImage } from '@/domain/attachment'
 import type { Message } from '@/domain/message'
 import type { ModelInfo } from '@/domain/model'
 import { RequestError } from '@/domain/request-error'
@@ -10,8 +10,8 @@ export interface RequestPlan {
   messages: readonly Message[]
   /** The attachments of `messages` that become a placeholder. */
   omittedFiles: ReadonlySet<Attachment>
-  /** How many of `omittedFiles` are images whose absence the user must be told of. */
-  omittedImageCount: number
+  /** How many of `omittedFiles` the reply's note counts. An unreadable PDF has its own note. */
+  omittedFileCount: number
 }
 
 /** Only Google accepts an image in the assistant's role, so no other provider expects one. */
@@ -30,7 +30,7 @@ function planImageRequest(
   )
   const edit = { ...prompt, attachments: [...previousImages, ...prompt.attachments] }
   const isEdit = !prompt.attachments.some(isImage) && findAttachmentError(edit, model) === null
-  return { messages: [isEdit ? edit : prompt], omittedFiles: new Set(), omittedImageCount: 0 }
+  return { messages: [isEdit ? edit : prompt], omittedFiles: new Set(), omittedFileCount: 0 }
 }
 
 /**
@@ -58,6 +58,8 @@ export function planRequest(
   return {
     messages: history,
     omittedFiles: new Set(earlierFiles.filter(isOmitted)),
-    omittedImageCount: replayableFiles.filter(isImage).filter(isOmitted).length,
+    omittedFileCount: replayableFiles
+      .filter((file) => isImage(file) || canReadAttachment(model, file))
+      .filter(isOmitted).length,
   }
 }

@@ -6,18 +6,18 @@ import type { RequestOutcome } from './request-runner'
 import { type ReplyResult, saveReply } from './save-reply'
 
 export interface ReplyOutcome extends RequestOutcome {
-  omittedImageCount: number
+  omittedFileCount: number
 }
 
 function convertOutcome(
-  { status, error, progress, metrics, omittedImageCount }: ReplyOutcome,
+  { status, error, progress, metrics, omittedFileCount }: ReplyOutcome,
   endedAt: number,
 ): ReplyResult {
   const retryAfterSeconds = error?.retryAfterSeconds ?? null
   return {
     ...metrics,
     status,
-    omittedImageCount,
+    omittedFileCount,
     text: progress.text,
     reasoningText: progress.reasoningText,
     signature: progress.signature,

@@ -17,7 +17,7 @@ import { getUsableModel } from './usable-model'
 async function buildRequestContent(
   services: Services,
   { thread, turn, readContent }: ReplyAttempt,
-): Promise<{ content: RequestContent; omittedImageCount: number }> {
+): Promise<{ content: RequestContent; omittedFileCount: number }> {
   const model = await getUsableModel(services, thread)
   const { conversation, exchanges } = await services.database.read(async (session) => ({
     conversation: await findConversation(session, thread.conversationId),
@@ -26,7 +26,7 @@ async function buildRequestContent(
   const instructions = conversation?.instructions ?? ''
   const plan = planRequest(listHistoryMessages(exchanges), instructions, model)
   const messages = await buildChatMessages(plan, model, readContent)
-  return { content: { model, instructions, messages }, omittedImageCount: plan.omittedImageCount }
+  return { content: { model, instructions, messages }, omittedFileCount: plan.omittedFileCount }
 }
 
 async function requestReply(
@@ -36,13 +36,13 @@ async function requestReply(
 ): Promise<ReplyOutcome> {
   const reporter = createProgressReporter(services, attempt.messageId)
   try {
-    const { content, omittedImageCount } = await buildRequestContent(services, attempt)
+    const { content, omittedFileCount } = await buildRequestContent(services, attempt)
     const outcome = await runRequest(services, content, { stopSignal, onProgress: reporter.report })
-    return { ...outcome, omittedImageCount }
+    return { ...outcome, omittedFileCount }
   } catch (thrown) {
     const error = thrown instanceof RequestError ? thrown : new RequestError('not_sent')
     const progress = createRequestProgress()
-    return { status: 'error', error, progress, metrics: EMPTY_METRICS, omittedImageCount: 0 }
+    return { status: 'error', error, progress, metrics: EMPTY_METRICS, omittedFileCount: 0 }
   } finally {
     reporter.dispose()
   }

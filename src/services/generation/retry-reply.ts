@@ -36,7 +36,7 @@ async function requeueReply(
     errorKind: null,
     errorMessage: null,
     retryAt: null,
-    omittedImageCount: 0,
+    omittedFileCount: 0,
   })
   if (turn.preferredMessageId === messageId) await updatePreferredMessage(session, turn.id, null)
   return {

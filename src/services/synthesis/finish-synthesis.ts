@@ -10,7 +10,8 @@ import type { RequestOutcome } from '../generation/request-runner'
 import { recordUsage } from '../generation/usage-recording'
 import { invalidateConversation } from '../query-keys'
 import type { Services } from '../services'
-import { setSynthesisRun, type SynthesisRun } from './synthesis-runs'
+import type { SynthesisRun } from './synthesis-run'
+import { setSynthesisRun } from './synthesis-runs'
 
 export interface SynthesisAttempt {
   attemptId: string
