@@ -1,3 +1,6 @@
+// Metro serves each dynamic import on demand, which would fail once the preview is offline.
+import '@/services/export/write-export-file'
+
 import type { DocumentWriter } from '@/platform/document-writer'
 
 const objectUrls: string[] = []
