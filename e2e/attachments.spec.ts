@@ -12,6 +12,7 @@ import {
   startConversation,
 } from './support/app'
 import { dispatchDragEvent, drawImage, pickFiles, type UploadedFile } from './support/attachments'
+import { VIEWPORTS } from './support/screenshots'
 
 const JPEG_BASE64_PREFIX = '/9j/'
 const LOCATION_MARKER = 'Lisbon 38.7223N 9.1393W'
@@ -138,15 +139,19 @@ test('a damaged image is refused by name', async ({ page }) => {
   await expect(page.getByText(/“broken.jpg” wasn't attached. This image couldn't/)).toBeVisible()
 })
 
-test('a dragged image shows the drop target and is attached on release', async ({ page }) => {
-  const photo = await drawImage(page, { name: 'dropped.jpg', width: 300, height: 200 })
+test.describe('on a tablet', () => {
+  test.use({ viewport: VIEWPORTS.tablet })
 
-  await dispatchDragEvent(page, 'dragenter', photo)
-  await expect(page.getByText('Drop to attach')).toBeVisible()
-  await dispatchDragEvent(page, 'drop', photo)
+  test('a dragged image shows the drop target and is attached on release', async ({ page }) => {
+    const photo = await drawImage(page, { name: 'dropped.jpg', width: 300, height: 200 })
 
-  await expect(getButton(page, 'View dropped.jpg')).toBeVisible()
-  await expect(page.getByText('Drop to attach')).toBeHidden()
+    await dispatchDragEvent(page, 'dragenter', photo)
+    await expect(page.getByText('Drop to attach')).toBeVisible()
+    await dispatchDragEvent(page, 'drop', photo)
+
+    await expect(getButton(page, 'View dropped.jpg')).toBeVisible()
+    await expect(page.getByText('Drop to attach')).toBeHidden()
+  })
 })
 
 test('a double tap in the viewer zooms the image', async ({ page }) => {

@@ -9,7 +9,7 @@ import {
   waitForReplies,
 } from '../support/app'
 import { createDocument, dispatchDragEvent, drawImage, pickFiles } from '../support/attachments'
-import { defineScreenshots } from '../support/screenshots'
+import { defineScreenshots, VIEWPORTS } from '../support/screenshots'
 
 const PDF = createDocument('Quarterly report, final version 3.pdf', '%PDF-1.7'.padEnd(1_300_000))
 const TEXT = createDocument('slow-query.txt', 'SELECT * FROM events;\n'.repeat(180))
@@ -42,10 +42,14 @@ defineScreenshots('attachments in a chat', async (page, captureScreen) => {
   await captureScreen('attach-viewer')
   await clickButton(page, 'Close')
 
-  const dropped = await drawImage(page, { name: 'menu.jpg', width: 600, height: 800, hue: 340 })
-  await dispatchDragEvent(page, 'dragenter', dropped)
-  await captureScreen('attach-drop-target')
-  await dispatchDragEvent(page, 'drop', dropped)
+  const menuPhoto = await drawImage(page, { name: 'menu.jpg', width: 600, height: 800, hue: 340 })
+  if (page.viewportSize()?.width === VIEWPORTS.tablet.width) {
+    await dispatchDragEvent(page, 'dragenter', menuPhoto)
+    await captureScreen('attach-drop-target')
+    await dispatchDragEvent(page, 'drop', menuPhoto)
+  } else {
+    await pickFiles(page, 'Photos', [menuPhoto])
+  }
   await clickButton(page, /^Model: /)
   await page.getByRole('tab', { name: 'Groq' }).click()
   await page.getByRole('radio', { name: 'GPT OSS 120B' }).click()

@@ -2,7 +2,7 @@ import { type Page, test } from '@playwright/test'
 
 import { scanAccessibility } from './accessibility'
 
-const VIEWPORTS = {
+export const VIEWPORTS = {
   phone: { width: 390, height: 844 },
   small: { width: 320, height: 568 },
   tablet: { width: 1180, height: 820 },

@@ -1,8 +1,10 @@
 import { DragDropContentView, type DropAsset } from 'expo-drag-drop-content-view'
-import type { ReactElement, ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { type ReactElement, type ReactNode, useState } from 'react'
+import { Dimensions, Platform, StyleSheet, View } from 'react-native'
 
 import type { SourceFile } from './file-picker'
+
+const MIN_TABLET_SCREEN_SIDE = 600
 
 interface DropZoneProps {
   onDragOverChange(isDragOver: boolean): void
@@ -16,8 +18,19 @@ function convertAsset({ uri, base64, fileName = 'Image', type }: DropAsset): Sou
   return contentUri ? [{ uri: contentUri, fileName, mimeType: type }] : []
 }
 
-/** Fills its parent and takes the files that are dragged onto it from another app. */
+/** True on tablets and desktops. A Mac runs the iPad app, so it reports `isPad`. */
+function isDragSupported(): boolean {
+  const { width, height } = Dimensions.get('screen')
+  return (
+    Math.min(width, height) >= MIN_TABLET_SCREEN_SIDE || (Platform.OS === 'ios' && Platform.isPad)
+  )
+}
+
+/** Fills its parent and, except on a phone, takes the files that are dragged from another app. */
 export function DropZone({ onDragOverChange, onDrop, children }: DropZoneProps): ReactElement {
+  // Read once, because a change would remount `children`.
+  const [isEnabled] = useState(isDragSupported)
+  if (!isEnabled) return <View style={styles.fill}>{children}</View>
   return (
     <DragDropContentView
       style={styles.fill}

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import { DragDropContentView } from 'expo-drag-drop-content-view'
+import { Dimensions } from 'react-native'
 
 import type { ModelRef } from '@/domain/model'
 import { updateSettings } from '@/services/settings'
@@ -92,6 +93,20 @@ test('a dropped image is attached', async () => {
   await advanceTime()
 
   expect(getButton('View dropped.png')).toBeOnTheScreen()
+})
+
+describe("on a phone's screen", () => {
+  const defaultDimensions = { window: Dimensions.get('window'), screen: Dimensions.get('screen') }
+  const phoneSize = { ...defaultDimensions.screen, width: 390, height: 844 }
+  beforeAll(() => Dimensions.set({ window: phoneSize, screen: phoneSize }))
+  afterAll(() => Dimensions.set(defaultDimensions))
+
+  test('a conversation has no native drop view', async () => {
+    await renderChat()
+
+    expect(getButton('Attach')).toBeOnTheScreen()
+    expect(screen.UNSAFE_queryByType(DragDropContentView)).toBeNull()
+  })
 })
 
 test("the viewer's Share hands the stored file to the share sheet", async () => {
