@@ -1,10 +1,15 @@
 import type { BottomSheetProps } from '@expo/ui/community/bottom-sheet'
-import { useEffect, useEffectEvent } from 'react'
+import { type Ref, useEffect, useEffectEvent, useImperativeHandle, useState } from 'react'
 import { View } from 'react-native'
 
-/** The platform's sheet: modal while it is open, and it reports its dismissal at index -1. */
-export default function NativeBottomSheet({ index, onClose, children }: BottomSheetProps) {
-  const isOpen = index !== -1
+interface NativeBottomSheetProps extends Omit<BottomSheetProps, 'ref'> {
+  ref: Ref<{ close(): void }>
+}
+
+/** The platform's sheet: it opens on mount, and reports its dismissal after `close`. */
+export default function NativeBottomSheet({ ref, onClose, children }: NativeBottomSheetProps) {
+  const [isOpen, setIsOpen] = useState(true)
+  useImperativeHandle(ref, () => ({ close: () => setIsOpen(false) }))
   const reportDismissal = useEffectEvent(() => onClose?.())
   useEffect(() => {
     if (!isOpen) reportDismissal()

@@ -6,7 +6,7 @@ import {
   type ReactNode,
   useContext,
   useEffect,
-  useState,
+  useRef,
 } from 'react'
 import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
@@ -16,10 +16,12 @@ import { useTheme } from '@/theme/use-theme'
 import { AppText } from './app-text'
 import { IconButton } from './icon-button'
 
-/** Android's sheet is never wider, although the library gives its content the window's width. */
+/** Android's sheet is never wider, and shows the centre of content that has the window's width. */
 const MAX_SHEET_WIDTH = 640
 const TALL_SNAP_POINTS = ['88%']
 const MAX_FITTED_HEIGHT_RATIO = 0.72
+/** The header, the drag handle and the system bars. Android clips a sheet taller than the window. */
+const CHROME_HEIGHT = 150
 
 /** Closes the sheet, and calls `afterClose` once it has left the screen. */
 type CloseSheet = (afterClose?: () => void) => void
@@ -46,20 +48,27 @@ interface SheetProps {
 export function Sheet({ title, isTall, actions, onClose, children }: SheetProps): ReactElement {
   const { colors } = useTheme()
   const { height } = useWindowDimensions()
-  const [closing, setClosing] = useState<{ afterClose?: () => void } | null>(null)
-  const closeSheet: CloseSheet = (afterClose) => setClosing({ afterClose })
+  const maxContentHeight = Math.min(height * MAX_FITTED_HEIGHT_RATIO, height - CHROME_HEIGHT)
+  const sheetRef = useRef<BottomSheet>(null)
+  const afterCloseRef = useRef<() => void>(undefined)
+
+  function closeSheet(afterClose?: () => void): void {
+    afterCloseRef.current = afterClose
+    // Setting `index` to -1 would remove Android's sheet without its animation.
+    sheetRef.current?.close()
+  }
 
   useEffect(() => Keyboard.dismiss(), [])
 
   return (
     <BottomSheet
-      index={closing ? -1 : 0}
+      ref={sheetRef}
       snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
       enablePanDownToClose
       backgroundStyle={{ backgroundColor: colors.background }}
       onClose={() => {
         onClose()
-        closing?.afterClose?.()
+        afterCloseRef.current?.()
       }}
     >
       <CloseSheetContext value={closeSheet}>
@@ -90,7 +99,7 @@ export function Sheet({ title, isTall, actions, onClose, children }: SheetProps)
               nestedScrollEnabled
               alwaysBounceVertical={false}
               keyboardShouldPersistTaps="handled"
-              style={{ maxHeight: height * MAX_FITTED_HEIGHT_RATIO }}
+              style={{ maxHeight: maxContentHeight }}
               contentContainerStyle={styles.content}
             >
               {children}
@@ -103,8 +112,8 @@ export function Sheet({ title, isTall, actions, onClose, children }: SheetProps)
 }
 
 const styles = StyleSheet.create({
-  frame: { maxWidth: MAX_SHEET_WIDTH, width: '100%' },
-  tall: { alignSelf: 'center', height: '100%' },
+  frame: { alignSelf: 'center', maxWidth: MAX_SHEET_WIDTH, width: '100%' },
+  tall: { height: '100%' },
   header: {
     alignItems: 'center',
     flexDirection: 'row',
