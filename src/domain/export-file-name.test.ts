@@ -10,6 +10,7 @@ test.each([
   ['Moons of Jupiter', 'Moons of Jupiter 2027-01-10.pdf'],
   ['a/b: <script>"x"?', 'a b script x 2027-01-10.pdf'],
   ['木星の衛星 🪐', '木星の衛星 🪐 2027-01-10.pdf'],
+  ['Why is rows[0] empty', 'Why is rows 0 empty 2027-01-10.pdf'],
   ['../.env', 'env 2027-01-10.pdf'],
   ['a\u0000b\u202ec\ud83d', 'a b c 2027-01-10.pdf'],
   ['???', 'Conversation 2027-01-10.pdf'],

@@ -4,8 +4,11 @@ import { splitGraphemes } from 'unicode-segmenter/grapheme'
 /** Both phones allow 255 bytes. The rest is for a suffix that a receiving app may add. */
 const MAX_FILE_NAME_BYTES = 240
 
-/** Reserved on iOS, Android or Windows, or invisible: controls, lone surrogates, bidi overrides. */
-const UNSAFE_CHARACTERS = /[\\/:*?"<>|\p{Cc}\p{Cs}\u202a-\u202e\u2066-\u2069]/gu
+/**
+ * Reserved on iOS, Android or Windows, or invisible: controls, lone surrogates, bidi overrides.
+ * expo-file-system leaves square brackets unescaped in a URI, and Android's parser rejects them.
+ */
+const UNSAFE_CHARACTERS = /[\\/:*?"<>|[\]\p{Cc}\p{Cs}\u202a-\u202e\u2066-\u2069]/gu
 
 /** Counts the longer of the composed and decomposed forms, because iOS stores names decomposed. */
 function countStoredBytes(text: string): number {

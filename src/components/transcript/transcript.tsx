@@ -87,6 +87,8 @@ export function Transcript(props: TranscriptProps): ReactElement {
         ref={scrollViewRef}
         testID="transcript"
         nestedScrollEnabled
+        // On Android a tap focuses selectable text, which would scroll its paragraph into view.
+        scrollsChildToFocus={false}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={SCROLL_ANCHORING}
