@@ -12,6 +12,7 @@ import { AppText } from '@/components/ui/app-text'
 import { Touchable } from '@/components/ui/touchable'
 import { type Attachment, describeAttachment, getAspectRatio } from '@/domain/attachment'
 import { describeError } from '@/domain/error-description'
+import { useAnnouncement } from '@/hooks/use-announcement'
 import { useServices } from '@/hooks/use-services'
 import { darkTheme, MAX_CHROME_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '@/theme/tokens'
 
@@ -50,6 +51,7 @@ export function ImageViewer({ image, uri, canShare, onClose }: ImageViewerProps)
   const zoomRef = useRef<ZoomHandle>(null)
   // A toast would be hidden behind the modal.
   const [errorText, setErrorText] = useState<string | null>(null)
+  useAnnouncement(errorText)
 
   function shareImage(): void {
     setErrorText(null)

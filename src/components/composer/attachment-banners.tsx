@@ -1,12 +1,13 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import X from 'lucide-react-native/icons/x'
-import { type ReactElement, useEffect } from 'react'
-import { AccessibilityInfo, ScrollView, StyleSheet, useWindowDimensions } from 'react-native'
+import type { ReactElement } from 'react'
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native'
 import { useStore } from 'zustand'
 
 import { Banner } from '@/components/ui/banner'
 import { IconButton } from '@/components/ui/icon-button'
+import { useAnnouncement } from '@/hooks/use-announcement'
 import { useServices } from '@/hooks/use-services'
 import { dismissImportFailures } from '@/services/attachments/draft-attachments'
 import { spacing } from '@/theme/tokens'
@@ -29,10 +30,7 @@ export function AttachmentBanners({
     failures[conversationId]?.join('\n\n'),
   )
   const announcement = failureText ?? warningText
-
-  useEffect(() => {
-    if (announcement) AccessibilityInfo.announceForAccessibility(announcement)
-  }, [announcement])
+  useAnnouncement(announcement)
 
   if (!announcement) return null
   return (

@@ -59,7 +59,8 @@ export function ModelPickerSheet({
 
   const refreshControl = isRefreshing ? (
     <ActivityIndicator
-      aria-label="Refreshing models"
+      accessible
+      accessibilityLabel="Refreshing models"
       color={colors.secondary}
       style={styles.spinner}
     />

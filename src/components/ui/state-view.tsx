@@ -46,7 +46,7 @@ export function LoadingState({ label }: { label: string }): ReactElement {
   const { colors } = useTheme()
   return (
     <View style={styles.state}>
-      <ActivityIndicator aria-label={label} color={colors.secondary} />
+      <ActivityIndicator accessible accessibilityLabel={label} color={colors.secondary} />
     </View>
   )
 }

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native'
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native'
 
+import { useAnnouncement } from '@/hooks/use-announcement'
 import { type ColorName, MIN_TOUCH_SIZE, radius, spacing, typography } from '@/theme/tokens'
 import { useTheme } from '@/theme/use-theme'
 
@@ -29,6 +30,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const { colors, isDark } = useTheme()
   const borderColor = errorText ? colors.danger : colors.separator
+  useAnnouncement(errorText)
   return (
     <View style={styles.field}>
       <View style={[styles.box, { backgroundColor: colors[surface], borderColor }]}>

@@ -99,7 +99,11 @@ export function GroupedList({
               />
             )}
             {hasNextPage && !isError && (
-              <ActivityIndicator aria-label="Loading more" color={colors.secondary} />
+              <ActivityIndicator
+                accessible
+                accessibilityLabel="Loading more"
+                color={colors.secondary}
+              />
             )}
           </View>
         }

@@ -1,8 +1,9 @@
 import { useState } from 'react'
-import { AccessibilityInfo, Keyboard } from 'react-native'
+import { Keyboard } from 'react-native'
 
 import { describeError } from '@/domain/error-description'
 import type { ProviderId } from '@/domain/provider'
+import { useAnnouncement } from '@/hooks/use-announcement'
 import { useServices } from '@/hooks/use-services'
 import { deleteApiKey, saveApiKey, testApiKey } from '@/services/api-keys'
 
@@ -33,11 +34,12 @@ export function useKeyForm(providerId: ProviderId): KeyFormState {
   const [typedKey, setTypedKey] = useState('')
   const [pendingAction, setPendingAction] = useState<KeyAction | null>(null)
   const [feedback, setFeedback] = useState<Feedback | null>(null)
+  // `TextField` announces an error.
+  useAnnouncement(feedback?.isError ? null : feedback?.text)
 
   function finishAction(result: Feedback): void {
     setPendingAction(null)
     setFeedback(result)
-    AccessibilityInfo.announceForAccessibility(result.text)
   }
 
   function clearStoredKey(): void {

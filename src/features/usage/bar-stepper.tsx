@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { AppText } from '@/components/ui/app-text'
 import { IconButton } from '@/components/ui/icon-button'
+import { useAnnouncement } from '@/hooks/use-announcement'
 import { radius, spacing } from '@/theme/tokens'
 import { useTheme } from '@/theme/use-theme'
 
@@ -24,6 +25,7 @@ export function BarStepper({
   onSelect,
 }: BarStepperProps): ReactElement {
   const { colors } = useTheme()
+  useAnnouncement(label)
   return (
     <View style={[styles.stepper, { backgroundColor: colors.fill }]}>
       <IconButton
@@ -33,7 +35,7 @@ export function BarStepper({
         disabled={selectedIndex === 0}
         onPress={() => onSelect(selectedIndex - 1)}
       />
-      <AppText variant="compact" font="medium" aria-live="polite" style={styles.label}>
+      <AppText variant="compact" font="medium" style={styles.label}>
         {label}
       </AppText>
       <IconButton
