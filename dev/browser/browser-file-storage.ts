@@ -25,11 +25,10 @@ async function readBase64(path: string): Promise<string> {
   return base64
 }
 
-async function writeBase64(path: string, base64: string): Promise<number> {
+async function writeBase64(path: string, base64: string): Promise<void> {
   const cache = await caches.open(CACHE_NAME)
   await cache.put(`/${path}`, new Response(base64))
   files.set(path, base64)
-  return atob(base64).length
 }
 
 async function deleteFile(path: string): Promise<void> {
@@ -43,7 +42,7 @@ export const browserFileStorage: FileStorage = {
   readBase64,
   readBytes: async (path) => fromBase64(await readBase64(path)),
   writeBase64,
-  writeBytes: async (path, bytes) => void (await writeBase64(path, toBase64(bytes))),
+  writeBytes: (path, bytes) => writeBase64(path, toBase64(bytes)),
   async listDirectory(directory) {
     const names = listPaths(directory).map((path) =>
       path.slice(directory.length + 1).replace(/\/.*/, ''),

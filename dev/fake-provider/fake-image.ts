@@ -23,9 +23,9 @@ const PALETTES: Partial<Record<ProviderId, Palette>> = {
 /** `ratio` is clamped to the range from 0, which gives `from`, to 1. */
 function mixColors(from: Color, to: Color, ratio: number): Color {
   const weight = Math.min(1, Math.max(0, ratio))
-  const mix = (index: 0 | 1 | 2): number =>
+  const mixChannel = (index: 0 | 1 | 2): number =>
     Math.round(from[index] + (to[index] - from[index]) * weight)
-  return [mix(0), mix(1), mix(2)]
+  return [mixChannel(0), mixChannel(1), mixChannel(2)]
 }
 
 /** Draws mountain ridges under a sun. `seed` moves both. */

@@ -87,3 +87,10 @@ export async function updatePreferredMessage(
 ): Promise<void> {
   await session.update(turns).set({ preferredMessageId }).where(eq(turns.id, turnId))
 }
+
+export async function clearPreference(session: Session, messageId: string): Promise<void> {
+  await session
+    .update(turns)
+    .set({ preferredMessageId: null })
+    .where(eq(turns.preferredMessageId, messageId))
+}

@@ -10,7 +10,7 @@ import { attachments, messages, threads, turns } from './schema'
 
 type MessageRow = typeof messages.$inferInsert
 
-const { searchText, ...MESSAGE_COLUMNS } = getTableColumns(messages)
+const { searchText, replacedReply, ...MESSAGE_COLUMNS } = getTableColumns(messages)
 
 /** `condition` may refer to `messages` and `turns`. */
 async function selectMessages(
@@ -106,6 +106,22 @@ export async function countHistoryTokens(session: Session, thread: Thread): Prom
     .limit(1)
     .get()
   return (reply?.inputTokens ?? 0) + (reply?.outputTokens ?? 0) - (reply?.reasoningTokens ?? 0)
+}
+
+export async function findReplacedReply(session: Session, id: string): Promise<Message | null> {
+  const row = await session
+    .select({ replacedReply })
+    .from(messages)
+    .where(eq(messages.id, id))
+    .get()
+  return row?.replacedReply ?? null
+}
+
+export async function clearRetryDelays(session: Session, threadId: string): Promise<void> {
+  await session
+    .update(messages)
+    .set({ retryAt: null })
+    .where(and(eq(messages.threadId, threadId), isNotNull(messages.retryAt)))
 }
 
 export async function insertMessages(session: Session, rows: MessageRow[]): Promise<void> {

@@ -143,6 +143,8 @@ export const messages = sqliteTable(
     text: text().notNull().default(''),
     reasoningText: text().notNull().default(''),
     signature: text(),
+    /** While a Retry or Regenerate is pending: the earlier reply, which returns if no answer comes. */
+    replacedReply: text({ mode: 'json' }).$type<Message>(),
   },
   (table) => [
     uniqueIndex('messages_by_turn').on(table.promptGroupId, table.threadId, table.role),

@@ -1,4 +1,4 @@
-import { and, desc, eq, gt, type SQL, sql } from 'drizzle-orm'
+import { and, desc, eq, gt, isNull, type SQL, sql } from 'drizzle-orm'
 
 import type { Cost } from '@/domain/cost'
 import type { ModelRef } from '@/domain/model'
@@ -19,7 +19,7 @@ export const COST_TOTAL_COLUMNS = {
 }
 
 /** Replaces the attempt's record if it already has one. */
-export async function insertUsageRecord(session: Session, record: UsageRecord): Promise<void> {
+export async function upsertUsageRecord(session: Session, record: UsageRecord): Promise<void> {
   await session
     .insert(usageRecords)
     .values(record)
@@ -33,6 +33,13 @@ async function sumCostWhere(session: Session, condition: SQL): Promise<Cost> {
 
 export function sumConversationCost(session: Session, conversationId: string): Promise<Cost> {
   return sumCostWhere(session, eq(usageRecords.conversationId, conversationId))
+}
+
+export function countUnpricedRequests(session: Session, conversationId: string): Promise<number> {
+  return session.$count(
+    usageRecords,
+    and(eq(usageRecords.conversationId, conversationId), isNull(usageRecords.costNanoUsd)),
+  )
 }
 
 export function sumCostAfter(session: Session, startAt: number): Promise<Cost> {

@@ -5,9 +5,15 @@ export function hasContent(message: Pick<Message, 'text' | 'attachments'>): bool
   return message.text.trim() !== '' || message.attachments.length > 0
 }
 
-/** Returns what precedes the reply of the last exchange, without the replies that are empty. */
+/** A prompt that the provider refused, such as one that is too long, would be refused again. */
+function isRefused({ reply }: Exchange): boolean {
+  return reply.errorKind === 'bad_request' && !hasContent(reply)
+}
+
+/** Returns what precedes the reply of the last exchange, without empty replies or refused prompts. */
 export function listHistoryMessages(exchanges: readonly Exchange[]): Message[] {
   return exchanges
+    .filter((exchange) => !isRefused(exchange))
     .flatMap(({ prompt, reply }) => [prompt, reply])
     .slice(0, -1)
     .filter(hasContent)

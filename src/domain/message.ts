@@ -1,7 +1,7 @@
 import type { Attachment } from './attachment'
 import type { Cost, PriceEntry } from './cost'
 import type { ModelRef } from './model'
-import type { RequestErrorKind } from './request-error'
+import type { FailureDetails } from './request-error'
 
 export type MessageStatus = 'queued' | 'streaming' | 'done' | 'error' | 'stopped'
 
@@ -20,7 +20,7 @@ export interface ReplyMetrics extends Cost {
   durationMs: number | null
 }
 
-export interface Message extends ModelRef, ReplyMetrics {
+export interface Message extends ModelRef, ReplyMetrics, FailureDetails {
   id: string
   threadId: string
   /** The id of the turn, which links the copies of one prompt and their replies. */
@@ -30,9 +30,6 @@ export interface Message extends ModelRef, ReplyMetrics {
   reasoningText: string
   status: MessageStatus
   finishReason: FinishReason | null
-  errorKind: RequestErrorKind | null
-  errorMessage: string | null
-  retryAt: number | null
   /** Changes on each Retry and Regenerate. Null for a prompt. */
   attemptId: string | null
   /** The provider's signature of `text`, which a follow-up replays. */

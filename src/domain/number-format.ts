@@ -26,6 +26,18 @@ export function formatCountdown(seconds: number): string {
   return seconds < 7200 ? `${Math.ceil(seconds / 60)} min` : `${Math.ceil(seconds / 3600)} h`
 }
 
+/** Returns ["1,204 in", "86 out"], each with "~" if the counts are estimates. */
+export function listTokenTexts(usage: {
+  inputTokens: number
+  outputTokens: number
+  isUsageEstimated: boolean
+}): string[] {
+  return [
+    `${formatTokenCount(usage.inputTokens, usage.isUsageEstimated)} in`,
+    `${formatTokenCount(usage.outputTokens, usage.isUsageEstimated)} out`,
+  ]
+}
+
 /** Formats a token count, with "~" if it is an estimate. */
 export function formatTokenCount(tokenCount: number, isEstimated: boolean): string {
   return `${isEstimated ? '~' : ''}${formatCount(tokenCount)}`

@@ -35,3 +35,20 @@ export class RequestError extends Error {
     this.name = 'RequestError'
   }
 }
+
+/** A `RequestError` as it is stored and shown. Every field is null for a success. */
+export interface FailureDetails {
+  errorKind: RequestErrorKind | null
+  errorMessage: string | null
+  /** The time from which the provider allows a retry. */
+  retryAt: number | null
+}
+
+export function convertToFailure(error: RequestError | null, failedAt: number): FailureDetails {
+  const retryAfterSeconds = error?.retryAfterSeconds ?? null
+  return {
+    errorKind: error?.kind ?? null,
+    errorMessage: error?.message || null,
+    retryAt: retryAfterSeconds === null ? null : failedAt + retryAfterSeconds * 1000,
+  }
+}

@@ -1,4 +1,4 @@
-import { type Href, router, useLocalSearchParams } from 'expo-router'
+import { type Href, useLocalSearchParams } from 'expo-router'
 
 import type { ConversationMode } from '@/domain/conversation'
 
@@ -27,9 +27,4 @@ export function useConversationParams(): { conversationId: string } & Partial<Pa
     passage?: string
     revealId?: string
   }>()
-}
-
-/** Leaves the conversation, which keeps its draft and its running replies. */
-export function openSettings(): void {
-  router.dismissTo('/settings')
 }

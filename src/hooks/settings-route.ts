@@ -1,5 +1,7 @@
 import { router } from 'expo-router'
 
+/** Closes any pushed screens first. A conversation keeps its draft and its running replies. */
 export function openSettings(): void {
-  router.navigate('/settings')
+  if (router.canDismiss()) router.dismissTo('/settings')
+  else router.navigate('/settings')
 }

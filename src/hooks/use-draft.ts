@@ -1,5 +1,6 @@
 import { useEffect } from 'react'
 import { useStore } from 'zustand'
+import { useShallow } from 'zustand/shallow'
 
 import type { Draft, DraftTarget } from '@/domain/conversation'
 import { saveDraft, selectDraft } from '@/services/drafts'
@@ -9,8 +10,10 @@ import { useServices } from './use-services'
 const SAVE_INTERVAL_MS = 500
 
 export function useDraft(target: DraftTarget): Draft {
-  const draft = useStore(useServices().drafts, (drafts) => drafts[target.conversationId])
-  return draft ?? selectDraft({}, target)
+  return useStore(
+    useServices().drafts,
+    useShallow((drafts) => selectDraft(drafts, target)),
+  )
 }
 
 /** Stores the draft soon after each edit, and at once on unmount or in the background. */

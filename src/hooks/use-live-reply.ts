@@ -34,9 +34,7 @@ export function useReplyContent<Value>(
   reply: Message,
   select: (content: LiveReply['content']) => Value,
 ): Value {
-  // The row of a queued reply can still hold the text that Regenerate is replacing.
-  const storedContent = reply.status === 'queued' ? { text: '', reasoningText: '' } : reply
   return useStore(useServices().liveReplies, (replies) =>
-    select(replies[reply.id]?.content ?? storedContent),
+    select(replies[reply.id]?.content ?? reply),
   )
 }

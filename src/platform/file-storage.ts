@@ -6,8 +6,8 @@ export interface FileStorage {
   getUri(path: string): string
   readBase64(path: string): Promise<string>
   readBytes(path: string): Promise<Uint8Array>
-  /** Creates missing parent directories and resolves to the file's size in bytes. */
-  writeBase64(path: string, base64: string): Promise<number>
+  /** Creates missing parent directories. */
+  writeBase64(path: string, base64: string): Promise<void>
   /** Creates missing parent directories. */
   writeBytes(path: string, bytes: Uint8Array): Promise<void>
   /** Resolves to the names of the entries, or to none if `path` does not exist. */
@@ -29,9 +29,7 @@ export const deviceFileStorage: FileStorage = {
   readBase64: (path) => new File(Paths.document, path).base64(),
   readBytes: (path) => new File(Paths.document, path).bytes(),
   async writeBase64(path, base64) {
-    const file = createFile(path)
-    file.write(base64, { encoding: 'base64' })
-    return file.size
+    createFile(path).write(base64, { encoding: 'base64' })
   },
   async writeBytes(path, bytes) {
     createFile(path).write(bytes)

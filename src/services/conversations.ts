@@ -8,12 +8,12 @@ import {
   updateThreadModel,
 } from '@/database/conversation-repository'
 import { deleteDraft } from '@/database/draft-repository'
-import { listTurnExchanges } from '@/database/message-repository'
-import { sumConversationCost } from '@/database/usage-repository'
+import { clearRetryDelays, listTurnExchanges } from '@/database/message-repository'
+import { countUnpricedRequests, sumConversationCost } from '@/database/usage-repository'
 import { getConversationDirectory } from '@/domain/attachment'
 import type { Conversation, Exchange, Thread, Turn } from '@/domain/conversation'
 import type { Cost } from '@/domain/cost'
-import type { ModelRef } from '@/domain/model'
+import { isSameModel, type ModelRef } from '@/domain/model'
 import { parseTitle } from '@/domain/title'
 
 import { forgetDraft } from './drafts'
@@ -30,6 +30,8 @@ export interface ConversationDetail {
   latestExchanges: Exchange[]
   /** The sum of the usage records, so it includes retries, regenerations and syntheses. */
   totalCost: Cost
+  /** The requests that count as 0 in `totalCost`. */
+  unpricedRequestCount: number
 }
 
 /** Resolves to null until the conversation's first prompt is sent. */
@@ -47,6 +49,7 @@ export function loadConversation(
       threads: await listThreads(session, conversationId),
       latestExchanges: await listTurnExchanges(session, latestTurn.id),
       totalCost: await sumConversationCost(session, conversationId),
+      unpricedRequestCount: await countUnpricedRequests(session, conversationId),
     }
   })
 }
@@ -77,8 +80,13 @@ export async function changeThreadModel(
   thread: Thread,
   model: ModelRef,
 ): Promise<void> {
-  await services.database.write((session) => updateThreadModel(session, thread.id, model))
-  await invalidateConversation(services, thread.conversationId)
+  if (isSameModel(thread, model)) return
+  await services.database.write(async (session) => {
+    await updateThreadModel(session, thread.id, model)
+    // A rate limit's delay does not apply to a retry that goes to another model.
+    await clearRetryDelays(session, thread.id)
+  })
+  await invalidateConversation(services, thread.conversationId, [thread.id])
 }
 
 /** Marks the reply as the best of its turn, or removes the mark if it has it. */
@@ -111,4 +119,5 @@ export async function deleteConversation(
   forgetLiveReplies(services, threads)
   await invalidateConversation(services, conversationId)
   await services.dependencies.fileStorage.deleteDirectory(getConversationDirectory(conversationId))
+  await services.dependencies.documentWriter.deleteDocuments()
 }

@@ -18,7 +18,9 @@ export async function loadDrafts(database: Database): Promise<Record<string, Dra
 }
 
 export function selectDraft(drafts: Record<string, Draft>, target: DraftTarget): Draft {
-  return drafts[target.conversationId] ?? { ...NO_CONTENT, ...target }
+  // `target` comes last: an edit made just as the first prompt was stored has an outdated mode.
+  const { conversationId, newConversationMode } = target
+  return { ...NO_CONTENT, ...drafts[conversationId], conversationId, newConversationMode }
 }
 
 /** Returns the id for a new conversation's route: that of an unsent draft if there is one. */

@@ -5,10 +5,10 @@ import { listCachedModels, replaceCachedModels } from '@/database/model-reposito
 import { STREAM_TIMEOUT_MS } from '@/domain/limits'
 import type { ModelInfo } from '@/domain/model'
 import { PROVIDER_IDS, type ProviderId } from '@/domain/provider'
-import { RefusalError } from '@/domain/refusal-error'
 import { RequestError } from '@/domain/request-error'
 import { selectDefaultModel } from '@/providers/default-model'
 
+import { assertOnline } from './connectivity'
 import { runWithIdleTimeout } from './idle-timeout'
 import { callProvider } from './provider-access'
 import { queryKeys } from './query-keys'
@@ -67,12 +67,7 @@ async function fetchAndStoreModels(
 
 /** Replaces the provider's cache and marks it configured. A failure keeps the cache. */
 export async function refreshModels(services: Services, providerId: ProviderId): Promise<void> {
-  if (!services.device.getState().isOnline) {
-    throw new RefusalError(
-      `cannot fetch the models of ${providerId} while offline`,
-      "You're offline. Connect to the internet and try again.",
-    )
-  }
+  assertOnline(services)
   // The query joins concurrent refreshes into one request and exposes its progress to the picker.
   await services.queryClient.fetchQuery({
     queryKey: getModelFetchKey(providerId),

@@ -3,7 +3,9 @@ import { screen } from '@testing-library/react-native'
 import { launchServices } from '../support/app-launch'
 import { advanceTime, pressButton, renderApp, renderRoutes, typeText } from '../support/render-app'
 import {
+  chooseMenuItem,
   MOONS_PROMPT,
+  pressStop,
   renderManualConversation,
   REPLY_DURATION_MS,
   submitText,
@@ -22,11 +24,6 @@ function renderChat(...prompts: string[]) {
   })
 }
 
-async function chooseMenuItem(label: string) {
-  await pressButton('Conversation menu')
-  await pressButton(label)
-}
-
 async function switchToClaude() {
   await pressButton('Model: GPT-6.2 Sol')
   await pressButton(screen.getByRole('tab', { name: 'Anthropic' }))
@@ -38,7 +35,7 @@ test('acceptance 8: Stop keeps the partial text and writes a usage record', asyn
   await submitText(MOONS_PROMPT)
   await emitText('openai', 'Io, Europa')
 
-  await pressButton('Stop')
+  await pressStop()
 
   expect(screen.getByText('Stopped')).toBeOnTheScreen()
   expect(screen.getByText('Io, Europa')).toBeOnTheScreen()
@@ -231,4 +228,26 @@ describe('an unsent draft', () => {
 
     expect(screen.getByLabelText('Prompt')).toHaveDisplayValue('Half a thought')
   })
+})
+
+test('a double tap on Send does not stop the reply', async () => {
+  const { device } = await renderManualConversation('chat')
+  await submitText(MOONS_PROMPT)
+  await advanceTime(150)
+
+  await pressButton('Stop')
+
+  expect(device.requests.map((request) => request.signal.aborted)).toEqual([false])
+})
+
+test('instructions are kept when their sheet is dismissed', async () => {
+  const { device } = await renderChat(MOONS_PROMPT)
+  await chooseMenuItem('Instructions')
+  await typeText('Instructions for this conversation', 'Be brief.')
+
+  await pressButton('Close')
+
+  expect(await device.connection.query('SELECT instructions FROM conversations', [])).toEqual([
+    ['Be brief.'],
+  ])
 })

@@ -5,6 +5,7 @@ import type { DocumentWriter } from '@/platform/document-writer'
 import { CONVERSATION_ID, storeConversationFixture } from '../support/export-conversations'
 import { createMemoryDocuments } from '../support/memory-documents'
 import { advanceTime, pressButton, renderApp } from '../support/render-app'
+import { chooseMenuItem } from '../support/render-conversation'
 import { createTestDevice } from '../support/test-device'
 
 const REPLIES = [{ text: 'Io is volcanic' }, { text: 'Europa is icy' }]
@@ -33,11 +34,6 @@ function createPendingPrintDevice() {
     await advanceTime()
   }
   return { device, finishPrinting }
-}
-
-async function chooseMenuItem(label: string, menuLabel = 'Conversation menu') {
-  await pressButton(menuLabel)
-  await pressButton(label)
 }
 
 test('acceptance 10: Export PDF opens the share sheet with the thread as text', async () => {

@@ -5,13 +5,13 @@ import { CONVERSATION_PAGE_SIZE } from '@/services/conversation-list'
 
 import { TEST_KEYS } from '../../dev/fake-provider/test-keys'
 import { advanceTime, pressButton, renderApp, typeText } from '../support/render-app'
+import { REPLY_DURATION_MS } from '../support/render-conversation'
 import { createTopics, storeConversations } from '../support/stored-conversations'
 import { createTestDevice, type TestDevice } from '../support/test-device'
 import { completeTurn, sendPrompt, type StartOptions } from '../support/test-services'
 
 const NOW = new Date('2027-03-10T12:00')
 const PROMPT = 'Name three moons of Jupiter'
-const REPLY_DURATION_MS = 20_000
 
 function renderHistory(items: Parameters<typeof storeConversations>[1], options?: StartOptions) {
   return renderApp({

@@ -1,7 +1,9 @@
+import type { ProviderId } from '@/domain/provider'
 import { RequestError } from '@/domain/request-error'
-import { changeThreadModel, loadConversation } from '@/services/conversations'
 import { retryReply } from '@/services/generation/retry-reply'
 
+import { createFakeProvider } from '../../dev/fake-provider/fake-provider'
+import { startDraft, TEST_MODELS } from '../support/test-attachments'
 import { createTestDevice } from '../support/test-device'
 import { startTestGeneration } from '../support/test-generation'
 import { completeTurn, readReplies, sendPrompt, startServices } from '../support/test-services'
@@ -25,6 +27,25 @@ describe('the timeout', () => {
     expect(await readReply()).toMatchObject({ status: 'queued' })
   })
 
+  test('gives an image request 180 s', async () => {
+    const createChatProvider = (providerId: ProviderId, apiKey: string) => ({
+      ...createFakeProvider(providerId, apiKey),
+      generateImage: () => new Promise<never>(() => undefined),
+    })
+    const { send } = await startDraft(
+      [TEST_MODELS.openAiImage],
+      createTestDevice({ createChatProvider }),
+    )
+    const startedAt = Date.now()
+
+    const [reply] = await send('A moon')
+
+    expect([reply?.errorKind, Math.round((Date.now() - startedAt) / 1000)]).toEqual([
+      'timeout',
+      180,
+    ])
+  })
+
   test('pauses in the background and restarts on return', async () => {
     const { device, readReply } = await startTestGeneration()
     device.setForeground(false)
@@ -37,10 +58,9 @@ describe('the timeout', () => {
   })
 
   test('discards late text of the timed-out attempt, and labels the retry with its model', async () => {
-    const { stream, services, conversationId, startRetry, readReply } = await startTestGeneration()
+    const { stream, switchModel, startRetry, readReply } = await startTestGeneration()
     await jest.advanceTimersByTimeAsync(60_000)
-    const [thread] = (await loadConversation(services, conversationId))!.threads
-    await changeThreadModel(services, thread!, { providerId: 'openai', modelId: 'gpt-6-luna' })
+    await switchModel('gpt-6-luna')
     const retry = await startRetry()
 
     await retry.emitText('NEW')

@@ -1,6 +1,10 @@
 import { MAX_PROMPT_LENGTH } from '@/domain/limits'
+import { RequestError } from '@/domain/request-error'
+import { listDefaultModels } from '@/domain/settings'
 import type { ChatRequest } from '@/providers/chat-provider'
 import { deleteConversation, saveInstructions } from '@/services/conversations'
+import { editDraft, selectDraft } from '@/services/drafts'
+import { stopReplies, submitPrompt } from '@/services/generation/submit-prompt'
 import { updateProviderSettings } from '@/services/settings'
 
 import { startTestGeneration } from '../support/test-generation'
@@ -37,6 +41,41 @@ test('a reply that was stopped before any text is left out of the next request',
   const { request } = await sendFollowUp('Second')
 
   expect(listTurnTexts(request)).toEqual([['user', 'First', 'Second']])
+})
+
+test('a prompt that the provider refused is left out of the next request', async () => {
+  const { stream, sendFollowUp } = await startTestGeneration('single', 'Too long')
+  await stream.fail(new RequestError('bad_request'))
+
+  const { request } = await sendFollowUp('Shorter')
+
+  expect(listTurnTexts(request)).toEqual([['user', 'Shorter']])
+})
+
+test('Stop before the request leaves writes no usage record', async () => {
+  const { services, device } = await startServices()
+  const conversationId = await completeTurn(services, 'First')
+
+  await Promise.all([
+    sendPrompt(services, 'Second', { conversationId }),
+    stopReplies(services, conversationId),
+  ])
+
+  expect([device.requests.length, await device.countRows('usage_records')]).toEqual([2, 2])
+})
+
+test('an edit made just as the first prompt was stored is sent as a follow-up', async () => {
+  const { services, device } = await startServices()
+  const conversationId = await completeTurn(services, 'First')
+  editDraft(services, { conversationId, newConversationMode: 'compare' }, { text: 'Second' })
+
+  const draft = selectDraft(services.drafts.getState(), {
+    conversationId,
+    newConversationMode: null,
+  })
+  await submitPrompt(services, draft, listDefaultModels(services.settings.getState()))
+
+  expect(await device.countRows('turns')).toBe(2)
 })
 
 test('the instructions go to every column', async () => {

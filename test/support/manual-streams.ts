@@ -9,7 +9,7 @@ function createManualStream(request: ChatRequest) {
   const queue: (StreamEvent[] | Error | null)[] = []
   let resume = () => {}
 
-  async function deliver(...items: typeof queue) {
+  async function deliverItems(...items: typeof queue) {
     queue.push(...items)
     resume()
     await jest.advanceTimersByTimeAsync(0)
@@ -28,11 +28,11 @@ function createManualStream(request: ChatRequest) {
   return {
     request,
     readBatches,
-    emit: (...events: StreamEvent[]) => deliver(events),
-    emitText: (text: string) => deliver([{ type: 'text', text }]),
-    fail: (error: Error) => deliver(error),
+    emit: (...events: StreamEvent[]) => deliverItems(events),
+    emitText: (text: string) => deliverItems([{ type: 'text', text }]),
+    fail: (error: Error) => deliverItems(error),
     finish: (usage: ReportedUsage = {}, finishReason: 'stop' | 'length' | 'refusal' = 'stop') =>
-      deliver(
+      deliverItems(
         [
           { type: 'usage', usage },
           { type: 'finish', finishReason },

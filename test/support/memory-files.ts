@@ -17,11 +17,7 @@ export function createMemoryFiles() {
     getUri: (path) => `file:///documents/${path}`,
     readBase64: async (path) => readFile(path).toString('base64'),
     readBytes: async (path) => new Uint8Array(readFile(path)),
-    async writeBase64(path, base64) {
-      const content = Buffer.from(base64, 'base64')
-      files.set(path, content)
-      return content.length
-    },
+    writeBase64: async (path, base64) => void files.set(path, Buffer.from(base64, 'base64')),
     writeBytes: async (path, bytes) => void files.set(path, Buffer.from(bytes)),
     async listDirectory(directory) {
       const names = listPaths(directory).map((path) =>

@@ -40,3 +40,14 @@ export async function renderManualConversation(route: 'chat' | 'compare') {
       updateStream(providerId, (stream) => stream.finish(...ending)),
   }
 }
+
+export async function chooseMenuItem(label: string, menuLabel = 'Conversation menu') {
+  await pressButton(menuLabel)
+  await pressButton(label)
+}
+
+/** Presses Stop late enough that it is not the second tap of a double tap on Send. */
+export async function pressStop() {
+  await advanceTime(500)
+  await pressButton('Stop')
+}

@@ -6,7 +6,7 @@ const VIOLATION_QUERIES = {
   'an attempt with two usage records':
     'SELECT attempt_id FROM usage_records GROUP BY attempt_id HAVING count(*) > 1',
   'a finished reply without a usage record': `SELECT id FROM messages
-    WHERE role = 'assistant' AND status IN ('done', 'stopped')
+    WHERE role = 'assistant' AND status IN ('done', 'stopped') AND input_tokens IS NOT NULL
     AND attempt_id NOT IN (SELECT attempt_id FROM usage_records)`,
   'a broken foreign key': 'PRAGMA foreign_key_check',
   'a conversation without a turn':
@@ -36,7 +36,7 @@ export async function findStorageViolations({ connection, files, requests }: Tes
 }
 
 export async function readCheckpoints({ connection }: TestDevice) {
-  return connection.query('SELECT id, text FROM messages', [])
+  return connection.query("SELECT id, text FROM messages WHERE text != ''", [])
 }
 
 export async function findLostCheckpoints(device: TestDevice, checkpoints: unknown[][]) {

@@ -37,7 +37,7 @@ export async function startDraft(
   const target = { conversationId, newConversationMode: mode as ConversationMode | null }
   const getDraft = () => selectDraft(services.drafts.getState(), target)
 
-  function attach(...files: TestFile[]) {
+  function attachTestFiles(...files: TestFile[]) {
     return attachFiles(services, { ...target }, files.map(device.createSourceFile))
   }
 
@@ -46,12 +46,12 @@ export async function startDraft(
     conversationId,
     target,
     getDraft,
-    attach,
+    attachTestFiles,
     listFileNames: () => getDraft().attachments.map((attachment) => attachment.fileName),
     listFailures: () => services.attachments.failures.getState()[conversationId] ?? [],
     /** Attaches `files`, sends them with `text` and returns the final replies. */
     async send(text: string, ...files: TestFile[]) {
-      await attach(...files)
+      await attachTestFiles(...files)
       await submitPrompt(services, { ...getDraft(), text }, models)
       target.newConversationMode = null
       await waitForTasks(services)

@@ -1,4 +1,5 @@
 import { saveApiKey } from '@/services/api-keys'
+import { changeThreadModel, loadConversation, togglePreferredReply } from '@/services/conversations'
 import { retryReply } from '@/services/generation/retry-reply'
 import { stopReplies } from '@/services/generation/submit-prompt'
 
@@ -16,6 +17,7 @@ export async function startTestGeneration(
   const device = createTestDevice({ createChatProvider })
   const { services, terminate } = await startServices({ device })
   const conversationId = await sendPrompt(services, prompt, { mode })
+  const readDetail = async () => (await loadConversation(services, conversationId))!
   const readReply = async () => (await readReplies(services, conversationId))[0]!
 
   return {
@@ -25,6 +27,14 @@ export async function startTestGeneration(
     getStream,
     stream: await getStream(),
     readReply,
+    readTurn: async () => (await readDetail()).latestTurn,
+    markAsBest: async () =>
+      togglePreferredReply(services, (await readDetail()).latestExchanges[0]!),
+    switchModel: async (modelId: string) =>
+      changeThreadModel(services, (await readDetail()).threads[0]!, {
+        providerId: 'openai',
+        modelId,
+      }),
     stopGeneration: () => stopReplies(services, conversationId),
     saveKey: (apiKey: string) => saveApiKey(services, 'openai', apiKey),
     /** Starts Retry or Regenerate on the first column, and returns the new request. */

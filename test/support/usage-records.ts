@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 
-import { insertUsageRecord } from '@/database/usage-repository'
+import { upsertUsageRecord } from '@/database/usage-repository'
 import type { UsageRecord } from '@/domain/usage-record'
 import type { Services } from '@/services/services'
 
@@ -10,7 +10,7 @@ export const HOUR_MS = 3_600_000
 export async function addUsageRecords(services: Services, records: Partial<UsageRecord>[]) {
   await services.database.write(async (session) => {
     for (const record of records) {
-      await insertUsageRecord(session, {
+      await upsertUsageRecord(session, {
         attemptId: randomUUID(),
         conversationId: null,
         kind: 'chat',

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react'
 
 import { ConfirmationSheet } from '@/components/ui/confirmation-sheet'
 import { formatCost } from '@/domain/cost'
+import { formatBudget } from '@/domain/usd-amount'
 
 import type { BudgetOverrun } from './use-prompt-submission'
 
@@ -11,17 +12,14 @@ interface BudgetQuestionProps {
   onClose(): void
 }
 
-function formatAmount(costNanoUsd: number): string {
-  return formatCost({ costNanoUsd, isUsageEstimated: false })
-}
-
 export function BudgetQuestion({ overrun, ...handlers }: BudgetQuestionProps): ReactElement {
-  const { spentNanoUsd, budgetNanoUsd, estimateNanoUsd } = overrun
+  const spentText = formatCost({ ...overrun, costNanoUsd: overrun.spentNanoUsd })
+  const estimateText = formatCost({ costNanoUsd: overrun.estimateNanoUsd, isUsageEstimated: true })
   return (
     <ConfirmationSheet
       {...handlers}
       title="This would pass your budget"
-      message={`You have spent ${formatAmount(spentNanoUsd)} of ${formatAmount(budgetNanoUsd)} in the last 30 days. This prompt should cost about ${formatAmount(estimateNanoUsd)}.`}
+      message={`You have spent ${spentText} of ${formatBudget(overrun.budgetNanoUsd)} in the last 30 days. This prompt should cost ${estimateText}.`}
       confirmLabel="Send anyway"
     />
   )

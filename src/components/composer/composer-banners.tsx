@@ -4,7 +4,7 @@ import type { ReactElement } from 'react'
 
 import { Banner } from '@/components/ui/banner'
 import { TextButton } from '@/components/ui/text-button'
-import { openSettings } from '@/hooks/conversation-route'
+import { openSettings } from '@/hooks/settings-route'
 
 interface ComposerBannersProps {
   isOnline: boolean

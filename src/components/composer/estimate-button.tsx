@@ -9,7 +9,7 @@ import { Sheet } from '@/components/ui/sheet'
 import { Touchable } from '@/components/ui/touchable'
 import { formatCost, sumCosts } from '@/domain/cost'
 import type { ReplyEstimate } from '@/domain/cost-estimate'
-import { formatTokenCount } from '@/domain/number-format'
+import { listTokenTexts } from '@/domain/number-format'
 import { MAX_CHROME_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '@/theme/tokens'
 
 /** The estimated cost of the whole turn. A tap breaks it down by column. */
@@ -36,7 +36,7 @@ export function EstimateButton({ estimates }: { estimates: ReplyEstimate[] }): R
                 key={estimate.model.providerId}
                 leading={<ProviderLogo providerId={estimate.model.providerId} />}
                 label={estimate.model.displayName}
-                description={`${formatTokenCount(estimate.inputTokens, true)} in · ${formatTokenCount(estimate.outputTokens, true)} out`}
+                description={listTokenTexts(estimate).join(' · ')}
                 figure={formatCost(estimate)}
               />
             ))}

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react'
 
 import { Button } from '@/components/ui/button'
 import { StateView } from '@/components/ui/state-view'
-import { openSettings } from '@/hooks/conversation-route'
+import { openSettings } from '@/hooks/settings-route'
 
 export function ProviderNeededState({ title }: { title: string }): ReactElement {
   return (

@@ -7,10 +7,12 @@ import { Button } from '@/components/ui/button'
 import { Sheet, useCloseSheet } from '@/components/ui/sheet'
 import { TextField } from '@/components/ui/text-field'
 import { describeError } from '@/domain/error-description'
+import { useActionRunner } from '@/hooks/use-action-runner'
 
 interface TextEditFormProps {
   fieldLabel: string
-  initialText: string
+  text: string
+  onChangeText(text: string): void
   hint: string
   placeholder?: string
   isMultiline?: boolean
@@ -20,8 +22,10 @@ interface TextEditFormProps {
 
 function TextEditForm(props: TextEditFormProps): ReactElement {
   const closeSheet = useCloseSheet()
-  const [text, setText] = useState(props.initialText)
-  const save = useMutation({ mutationFn: () => props.onSave(text), onSuccess: () => closeSheet() })
+  const save = useMutation({
+    mutationFn: () => props.onSave(props.text),
+    onSuccess: () => closeSheet(),
+  })
   return (
     <>
       <TextField
@@ -30,8 +34,8 @@ function TextEditForm(props: TextEditFormProps): ReactElement {
         autoFocus
         multiline={props.isMultiline}
         placeholder={props.placeholder}
-        value={text}
-        onChangeText={setText}
+        value={props.text}
+        onChangeText={props.onChangeText}
         onSubmitEditing={props.isMultiline ? undefined : () => save.mutate()}
         errorText={save.error ? describeError(save.error) : undefined}
         style={props.isMultiline && styles.multiline}
@@ -44,14 +48,30 @@ function TextEditForm(props: TextEditFormProps): ReactElement {
   )
 }
 
+interface TextEditSheetProps extends Omit<TextEditFormProps, 'text' | 'onChangeText'> {
+  title: string
+  initialText: string
+  onClose(): void
+}
+
+/** Dismissing the sheet cancels a one-line edit, but saves a multiline one, which took long to type. */
 export function TextEditSheet({
   title,
+  initialText,
   onClose,
   ...formProps
-}: TextEditFormProps & { title: string; onClose(): void }): ReactElement {
+}: TextEditSheetProps): ReactElement {
+  const runAction = useActionRunner()
+  const [text, setText] = useState(initialText)
+
+  function handleClose(): void {
+    if (formProps.isMultiline && text !== initialText) runAction(() => formProps.onSave(text))
+    onClose()
+  }
+
   return (
-    <Sheet title={title} onClose={onClose}>
-      <TextEditForm {...formProps} />
+    <Sheet title={title} onClose={handleClose}>
+      <TextEditForm {...formProps} text={text} onChangeText={setText} />
     </Sheet>
   )
 }

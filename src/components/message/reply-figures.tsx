@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/app-text'
 import { Touchable } from '@/components/ui/touchable'
 import { formatCost } from '@/domain/cost'
 import type { Message } from '@/domain/message'
-import { formatElapsedTime, formatTokenCount } from '@/domain/number-format'
+import { formatElapsedTime, listTokenTexts } from '@/domain/number-format'
 import { useReplyState } from '@/hooks/use-live-reply'
 import { useModelName } from '@/hooks/use-models'
 import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens'
@@ -28,12 +28,10 @@ export function ReplyFigures({
   const reply = useReplyState(storedReply)
   const modelName = useModelName(reply)
   const [isDetailOpen, setIsDetailOpen] = useState(false)
-  if (reply.inputTokens === null || reply.outputTokens === null) return null
+  const { inputTokens, outputTokens, isUsageEstimated } = reply
+  if (inputTokens === null || outputTokens === null) return null
 
-  const tokenTexts = [
-    `${formatTokenCount(reply.inputTokens, reply.isUsageEstimated)} in`,
-    `${formatTokenCount(reply.outputTokens, reply.isUsageEstimated)} out`,
-  ]
+  const tokenTexts = listTokenTexts({ inputTokens, outputTokens, isUsageEstimated })
   return (
     <>
       <Touchable

@@ -5,14 +5,14 @@ import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/ui/app-text'
 import { Button } from '@/components/ui/button'
 import { REQUEST_ERROR_DESCRIPTIONS } from '@/domain/error-description'
-import type { Message } from '@/domain/message'
 import { formatCountdown } from '@/domain/number-format'
-import { openSettings } from '@/hooks/conversation-route'
+import type { FailureDetails } from '@/domain/request-error'
+import { openSettings } from '@/hooks/settings-route'
 import { useCountdown } from '@/hooks/use-countdown'
 import { spacing } from '@/theme/tokens'
 
 interface RequestFailureProps {
-  failure: Pick<Message, 'errorKind' | 'errorMessage' | 'retryAt'>
+  failure: FailureDetails
   onRetry(): void
   onChooseModel(): void
 }

@@ -63,6 +63,7 @@ CREATE TABLE `messages` (
 	`text` text DEFAULT '' NOT NULL,
 	`reasoning_text` text DEFAULT '' NOT NULL,
 	`signature` text,
+	`replaced_reply` text,
 	FOREIGN KEY (`thread_id`) REFERENCES `threads`(`id`) ON UPDATE no action ON DELETE cascade,
 	FOREIGN KEY (`prompt_group_id`) REFERENCES `turns`(`id`) ON UPDATE no action ON DELETE cascade
 );

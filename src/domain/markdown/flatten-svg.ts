@@ -22,7 +22,7 @@ function parseNumbers(text: string): number[] {
   return text.match(/-?\d*\.?\d+/g)?.map(Number) ?? []
 }
 
-function project({ scale, offset, min, max }: Axis, value: number): number {
+function projectCoordinate({ scale, offset, min, max }: Axis, value: number): number {
   return Math.round(Math.min(max, Math.max(min, value * scale + offset)))
 }
 
@@ -48,7 +48,7 @@ function applyTransform(frame: Frame, transform: string): Frame {
 
 /** A nested viewport crops the straight part of a stretched glyph, for which clamping is exact. */
 function enterViewport(axis: Axis, start: number, length: number, viewBoxStart: number): Axis {
-  const edges = [project(axis, start), project(axis, start + length)]
+  const edges = [projectCoordinate(axis, start), projectCoordinate(axis, start + length)]
   const inner = translateAxis(axis, start - viewBoxStart)
   return { ...inner, min: Math.min(...edges), max: Math.max(...edges) }
 }
@@ -57,7 +57,7 @@ function enterViewport(axis: Axis, start: number, length: number, viewBoxStart: 
 function projectPath(path: string, frame: Frame): string {
   return path.replace(/([A-Z])([^A-Z]+)/g, (_match, command: string, values: string) => {
     const projectedValues = parseNumbers(values).map((value, index) =>
-      project(command === 'V' || index % 2 === 1 ? frame.y : frame.x, value),
+      projectCoordinate(command === 'V' || index % 2 === 1 ? frame.y : frame.x, value),
     )
     return command + projectedValues.join(' ')
   })
@@ -87,8 +87,8 @@ function appendElement(
   } else if (element.kind === 'text') {
     formula.labels.push({
       text: adaptor.textContent(element),
-      x: project(frame.x, 0),
-      y: project(frame.y, 0),
+      x: projectCoordinate(frame.x, 0),
+      y: projectCoordinate(frame.y, 0),
       fontSize: readNumber('font-size') * frame.x.scale,
     })
   } else if (element.kind === 'svg') {

@@ -19,9 +19,7 @@ export function CompareFooter({ detail }: { detail: ConversationDetail }): React
   const unrecordedReplies = useReplyStates(storedReplies.filter((reply) => isPending(reply.status)))
   const totalText = formatCost(sumCosts([detail.totalCost, ...unrecordedReplies]))
   const doneCount = replies.filter((reply) => reply.status === 'done').length
-  const unpricedCount = replies.filter(
-    (reply) => reply.inputTokens !== null && reply.costNanoUsd === null,
-  ).length
+  const unpricedCount = detail.unpricedRequestCount
   return (
     <View style={styles.footer}>
       <View accessible style={styles.totals}>

@@ -1,13 +1,11 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays'
 import { isSameYear } from 'date-fns/isSameYear'
 
+import { DAY_FORMAT, TIME_FORMAT, WEEKDAY_FORMAT } from '@/domain/date-formats'
+
 /** Within this many days, the name of a weekday identifies one date. */
 const DAYS_PER_WEEK = 7
 
-// The time follows the phone's 12-hour or 24-hour convention. Names stay in the app's language.
-const TIME_FORMAT = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' })
-const WEEKDAY_FORMAT = new Intl.DateTimeFormat('en-US', { weekday: 'short' })
-const DAY_FORMAT = new Intl.DateTimeFormat('en-US', { month: 'short', day: 'numeric' })
 const DATE_FORMAT = new Intl.DateTimeFormat('en-US', {
   month: 'short',
   day: 'numeric',

@@ -4,6 +4,7 @@ import { SectionList, StyleSheet } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { AppText } from '@/components/ui/app-text'
+import { LONG_DATE_FORMAT } from '@/domain/date-formats'
 import type { ModelInfo } from '@/domain/model'
 import { PROVIDER_IDS } from '@/domain/provider'
 import { BUNDLED_PRICES_RELEASE } from '@/services/pricing/bundled-release'
@@ -13,12 +14,6 @@ import { spacing } from '@/theme/tokens'
 import { PriceRow, ProviderHeader } from './price-row'
 import type { PricedModel } from './price-sheet'
 
-const DATE_FORMAT = new Intl.DateTimeFormat('en-US', {
-  month: 'long',
-  day: 'numeric',
-  year: 'numeric',
-})
-
 interface PriceTableProps {
   models: ModelInfo[]
   prices: PriceList
@@ -27,7 +22,7 @@ interface PriceTableProps {
 
 export function PriceTable({ models, prices, onSelect }: PriceTableProps): ReactElement {
   const { bottom } = useSafeAreaInsets()
-  const bundledDate = DATE_FORMAT.format(parseISO(BUNDLED_PRICES_RELEASE.publishedOn))
+  const bundledDate = LONG_DATE_FORMAT.format(parseISO(BUNDLED_PRICES_RELEASE.publishedOn))
   const sections = PROVIDER_IDS.map((providerId) => ({
     key: providerId,
     data: models.filter((model) => model.providerId === providerId),

@@ -1,4 +1,3 @@
-import { router } from 'expo-router'
 import CircleDollarSign from 'lucide-react-native/icons/circle-dollar-sign'
 import SearchX from 'lucide-react-native/icons/search-x'
 import { type ReactElement, useState } from 'react'
@@ -10,6 +9,7 @@ import { SearchField } from '@/components/ui/search-field'
 import { StackHeader } from '@/components/ui/stack-header'
 import { ErrorState, LoadingState, StateView } from '@/components/ui/state-view'
 import { filterModels, type ModelInfo } from '@/domain/model'
+import { openSettings } from '@/hooks/settings-route'
 import { useModels } from '@/hooks/use-models'
 import { usePriceList } from '@/hooks/use-price-list'
 import { spacing } from '@/theme/tokens'
@@ -63,7 +63,7 @@ export function PricingScreen(): ReactElement {
           title="No models yet"
           message="Add a provider key, and its models and their prices appear here."
         >
-          <Button label="Open Settings" onPress={() => router.dismissTo('/settings')} />
+          <Button label="Open Settings" onPress={openSettings} />
         </StateView>
       )}
     </Screen>

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/ui/app-text'
 import { Button } from '@/components/ui/button'
 import { formatCost } from '@/domain/cost'
-import { formatTokenCount } from '@/domain/number-format'
+import { listTokenTexts } from '@/domain/number-format'
 import type { Synthesis } from '@/domain/synthesis'
 import { useModelName } from '@/hooks/use-models'
 import { MAX_CHROME_FONT_SCALE, spacing } from '@/theme/tokens'
@@ -21,11 +21,9 @@ interface SynthesisFooterProps {
 }
 
 export function SynthesisFooter({ synthesis, ...props }: SynthesisFooterProps): ReactElement {
-  const { inputTokens, outputTokens, isUsageEstimated } = synthesis
   const figures = [
     useModelName(synthesis),
-    `${formatTokenCount(inputTokens, isUsageEstimated)}\u00a0in`,
-    `${formatTokenCount(outputTokens, isUsageEstimated)}\u00a0out`,
+    ...listTokenTexts(synthesis).map((text) => text.replace(' ', '\u00a0')),
   ]
   return (
     <>

@@ -1,4 +1,3 @@
-import { router } from 'expo-router'
 import X from 'lucide-react-native/icons/x'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -6,16 +5,12 @@ import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/ui/app-text'
 import { Icon } from '@/components/ui/icon'
 import { ProviderLogo } from '@/components/ui/provider-logo'
+import { navigateBack } from '@/components/ui/stack-header'
 import { Touchable } from '@/components/ui/touchable'
 import type { ModelRef } from '@/domain/model'
 import { MIN_SOURCE_COUNT } from '@/domain/synthesis'
 import { MAX_CHROME_FONT_SCALE, MIN_TOUCH_SIZE, radius, spacing } from '@/theme/tokens'
 import { useTheme } from '@/theme/use-theme'
-
-export function closeSynthesis(): void {
-  if (router.canGoBack()) router.back()
-  else router.replace('/')
-}
 
 export function SynthesisHeader({ sources }: { sources: readonly ModelRef[] }): ReactElement {
   const { colors } = useTheme()
@@ -41,7 +36,7 @@ export function SynthesisHeader({ sources }: { sources: readonly ModelRef[] }): 
           </View>
         )}
       </View>
-      <Touchable aria-label="Close synthesis" onPress={closeSynthesis} style={styles.close}>
+      <Touchable aria-label="Close synthesis" onPress={navigateBack} style={styles.close}>
         <View style={[styles.closeCircle, { backgroundColor: colors.fill }]}>
           <Icon glyph={X} size={16} color="secondary" />
         </View>

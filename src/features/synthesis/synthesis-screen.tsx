@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context'
 
 import { Button } from '@/components/ui/button'
 import { Screen } from '@/components/ui/screen'
+import { navigateBack } from '@/components/ui/stack-header'
 import { ErrorState, LoadingState, StateView } from '@/components/ui/state-view'
 import { findTurn } from '@/database/conversation-repository'
 import { useServices } from '@/hooks/use-services'
@@ -13,7 +14,7 @@ import { queryKeys } from '@/services/query-keys'
 import { loadTurnSynthesis } from '@/services/synthesis/turn-synthesis'
 
 import { SynthesisContent } from './synthesis-content'
-import { closeSynthesis, SynthesisHeader } from './synthesis-header'
+import { SynthesisHeader } from './synthesis-header'
 
 function SynthesisLoader({ turnId }: { turnId: string }): ReactElement {
   const services = useServices()
@@ -49,7 +50,7 @@ function SynthesisLoader({ turnId }: { turnId: string }): ReactElement {
           title="This comparison is gone"
           message="It may have been deleted."
         >
-          <Button label="Go back" onPress={closeSynthesis} />
+          <Button label="Go back" onPress={navigateBack} />
         </StateView>
       )}
       {!failedQuery && turn !== null && <LoadingState label="Opening the synthesis" />}

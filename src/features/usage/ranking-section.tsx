@@ -13,7 +13,7 @@ import { formatCount, formatElapsedTime, formatQuantity } from '@/domain/number-
 import { useModels } from '@/hooks/use-models'
 import { spacing } from '@/theme/tokens'
 
-import { FigureRow } from './figure-row'
+import { ShareRow } from './share-row'
 
 function describeSample(markedTurnCount: number): string {
   return markedTurnCount === 0
@@ -37,7 +37,7 @@ export function RankingSection({ ranking }: { ranking: ModelRanking }): ReactEle
         {describeSample(ranking.markedTurnCount)}
       </AppText>
       {ranking.models.map((model) => (
-        <FigureRow
+        <ShareRow
           key={`${model.providerId}/${model.modelId}`}
           providerId={model.providerId}
           title={getModelName(catalog, model)}

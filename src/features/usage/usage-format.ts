@@ -1,23 +1,19 @@
-import { formatCount, formatQuantity } from '@/domain/number-format'
+import { DAY_FORMAT, TIME_FORMAT, WEEKDAY_FORMAT } from '@/domain/date-formats'
+import { formatQuantity, formatTokenCount, listTokenTexts } from '@/domain/number-format'
 import type { UsageReport, UsageTotals } from '@/domain/usage-report'
 import type { TimeInterval, UsageWindowId } from '@/domain/usage-window'
-
-const TIME_FORMAT = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' })
-const WEEKDAY_FORMAT = new Intl.DateTimeFormat('en-US', { weekday: 'short' })
-const DAY_FORMAT = new Intl.DateTimeFormat('en-US', { month: 'short', day: 'numeric' })
 
 export function formatTokenTotal(
   totals: UsageTotals,
   field: 'inputTokens' | 'outputTokens',
 ): string {
-  return `${totals.estimatedRequestCount > 0 ? '~' : ''}${formatCount(totals[field])}`
+  return formatTokenCount(totals[field], totals.estimatedRequestCount > 0)
 }
 
 export function describeTotals(totals: UsageTotals): string {
   return [
     formatQuantity(totals.requestCount, 'request'),
-    `${formatTokenTotal(totals, 'inputTokens')} in`,
-    `${formatTokenTotal(totals, 'outputTokens')} out`,
+    ...listTokenTexts({ ...totals, isUsageEstimated: totals.estimatedRequestCount > 0 }),
   ].join(' · ')
 }
 

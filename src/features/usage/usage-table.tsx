@@ -10,7 +10,7 @@ import type { ProviderUsage, UsageBreakdown } from '@/domain/usage-report'
 import { useModels } from '@/hooks/use-models'
 import { spacing } from '@/theme/tokens'
 
-import { FigureLines, FigureRow } from './figure-row'
+import { FigureLines, ShareRow } from './share-row'
 import { describeTotals } from './usage-format'
 
 interface ProviderSectionProps {
@@ -24,7 +24,7 @@ function ProviderSection({ provider, totalNanoUsd }: ProviderSectionProps): Reac
   const { providerId, models, costNanoUsd } = provider
   const onlyModel = models.length === 1 ? models[0] : undefined
   return (
-    <FigureRow
+    <ShareRow
       providerId={providerId}
       title={PROVIDER_NAMES[providerId]}
       qualifier={
@@ -44,7 +44,7 @@ function ProviderSection({ provider, totalNanoUsd }: ProviderSectionProps): Reac
             details={describeTotals(model)}
           />
         ))}
-    </FigureRow>
+    </ShareRow>
   )
 }
 

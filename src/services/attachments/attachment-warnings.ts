@@ -1,6 +1,7 @@
 import { REQUEST_ERROR_DESCRIPTIONS } from '@/domain/error-description'
 import type { Message } from '@/domain/message'
 import type { ModelInfo } from '@/domain/model'
+import { joinNames } from '@/domain/name-list'
 import { PROVIDER_NAMES } from '@/domain/provider'
 
 import { type AttachmentErrorKind, findAttachmentError } from './request-fit'
@@ -15,11 +16,6 @@ const INABILITIES: Record<AttachmentErrorKind, string> = {
   images_unsupported: "can't read images",
   document_unsupported: "can't read PDFs",
   request_too_large: "can't take this many files or megabytes",
-}
-
-function joinNames(models: readonly ModelInfo[]): string {
-  const names = models.map((model) => model.displayName)
-  return [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' and ')
 }
 
 function describeBlock(kind: AttachmentErrorKind, model: ModelInfo): string {
@@ -50,7 +46,7 @@ export function findAttachmentWarning(
 
   const causes = [...new Set(failures.map(({ kind }) => kind))].map((kind) => {
     const failedModels = failures.filter((item) => item.kind === kind).map((item) => item.model)
-    return `${joinNames(failedModels)} ${INABILITIES[kind]}.`
+    return `${joinNames(failedModels.map((model) => model.displayName))} ${INABILITIES[kind]}.`
   })
   const isBlocking = failures.length === models.length
   const consequence = isBlocking

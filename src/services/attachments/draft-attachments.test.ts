@@ -50,10 +50,10 @@ const REFUSED_FILES: [string, TestFile, string][] = [
 test.each(REFUSED_FILES)(
   'refuses %s by name and cause, and keeps the draft',
   async (_, file, cause) => {
-    const { services, target, attach, getDraft, listFailures } = await startDraft()
+    const { services, target, attachTestFiles, getDraft, listFailures } = await startDraft()
     editDraft(services, target, { text: 'Summarise' })
 
-    await attach(file, createPdf('good.pdf'))
+    await attachTestFiles(file, createPdf('good.pdf'))
 
     expect(listFailures()).toEqual([expect.stringContaining(cause)])
     expect(listFailures()[0]).toContain(file.fileName)
@@ -68,35 +68,35 @@ test.each<[string, TestFile]>([
   ['a PDF with bytes before its signature', { fileName: 'a.pdf', content: '\uFEFF\n%PDF-1.4' }],
   ['a PDF without an extension', createPdf('statement')],
 ])('accepts %s', async (_, file) => {
-  const { attach, listFileNames } = await startDraft()
+  const { attachTestFiles, listFileNames } = await startDraft()
 
-  await attach(file)
+  await attachTestFiles(file)
 
   expect(listFileNames()).toEqual([file.fileName])
 })
 
 test('refuses an oversized document without reading it', async () => {
-  const { attach, device } = await startDraft()
+  const { attachTestFiles, device } = await startDraft()
   const readSpy = jest.spyOn(device.dependencies.sourceFiles, 'readBytes')
 
-  await attach({ ...createPdf(), size: 11 * MEGABYTE })
+  await attachTestFiles({ ...createPdf(), size: 11 * MEGABYTE })
 
   expect(readSpy).not.toHaveBeenCalled()
 })
 
 test('refuses a sixth attachment and keeps the first five in order', async () => {
-  const { attach, listFileNames, listFailures } = await startDraft()
+  const { attachTestFiles, listFileNames, listFailures } = await startDraft()
 
-  await attach(...[1, 2, 3, 4, 5, 6].map((number) => createPdf(`${number}.pdf`)))
+  await attachTestFiles(...[1, 2, 3, 4, 5, 6].map((number) => createPdf(`${number}.pdf`)))
 
   expect(listFileNames()).toEqual(['1.pdf', '2.pdf', '3.pdf', '4.pdf', '5.pdf'])
   expect(listFailures()).toEqual(["“6.pdf” wasn't attached. You can attach up to 5 files."])
 })
 
 test('limits the photo picker to the free slots', async () => {
-  const { services, target, attach, device } = await startDraft()
+  const { services, target, attachTestFiles, device } = await startDraft()
   const pickerSpy = jest.spyOn(device.dependencies.filePicker, 'pickPhotos')
-  await attach(createPdf(), createPdf())
+  await attachTestFiles(createPdf(), createPdf())
 
   await attachPhotos(services, target)
 
@@ -104,29 +104,29 @@ test('limits the photo picker to the free slots', async () => {
 })
 
 test('deletes the temporary copies of accepted and refused files', async () => {
-  const { attach, device } = await startDraft()
+  const { attachTestFiles, device } = await startDraft()
 
-  await attach(createPhoto(), { fileName: 'empty.txt', content: '' })
+  await attachTestFiles(createPhoto(), { fileName: 'empty.txt', content: '' })
 
   expect(device.temporaryFiles.size).toBe(0)
 })
 
 test('names a full disk as the cause and leaves no partial file', async () => {
-  const { attach, device, listFailures } = await startDraft()
+  const { attachTestFiles, device, listFailures } = await startDraft()
   jest.spyOn(device.dependencies.fileStorage, 'writeBytes').mockImplementation(async (path) => {
     device.files.set(path, Buffer.from('%PD'))
     throw new Error('ENOSPC')
   })
 
-  await attach(createPdf())
+  await attachTestFiles(createPdf())
 
   expect(listFailures()).toEqual([expect.stringContaining('storage is full')])
   expect(device.files.size).toBe(0)
 })
 
 test('keeps an attachment across a restart', async () => {
-  const { attach, device, terminate, conversationId } = await startDraft()
-  await attach(createPdf())
+  const { attachTestFiles, device, terminate, conversationId } = await startDraft()
+  await attachTestFiles(createPdf())
 
   await terminate()
   const { services } = await launchServices(device)
@@ -135,8 +135,8 @@ test('keeps an attachment across a restart', async () => {
 })
 
 test('deletes the file of a removed attachment', async () => {
-  const { services, target, attach, getDraft, device } = await startDraft()
-  await attach(createPhoto())
+  const { services, target, attachTestFiles, getDraft, device } = await startDraft()
+  await attachTestFiles(createPhoto())
 
   await removeAttachment(services, target, getDraft().attachments[0]!)
 
@@ -151,7 +151,7 @@ describe('while a photo is being converted', () => {
         finishConversion = () => resolve({ base64: '/9j/', width: 1, height: 1 })
       }),
     )
-    void draft.attach(createPhoto())
+    void draft.attachTestFiles(createPhoto())
     await jest.advanceTimersByTimeAsync(0)
     return finishConversion
   }

@@ -16,7 +16,7 @@ async function restartAndCleanUp({ device, terminate }: Awaited<ReturnType<typeo
 test('keeps the files of messages and drafts', async () => {
   const draft = await startDraft()
   await draft.send('Summarise', createPdf('sent.pdf'))
-  await draft.attach(createPdf('unsent.pdf'))
+  await draft.attachTestFiles(createPdf('unsent.pdf'))
 
   await restartAndCleanUp(draft)
 
@@ -64,9 +64,11 @@ test('deletes the temporary copies of an earlier launch', async () => {
 })
 
 test('spares the temporary copy of a file that is being attached', async () => {
-  const { services, attach, listFileNames } = await startDraft()
+  const { services, attachTestFiles, listFileNames } = await startDraft()
 
-  await advanceUntilSettled(Promise.all([attach(createPdf()), deleteOrphanFiles(services)]))
+  await advanceUntilSettled(
+    Promise.all([attachTestFiles(createPdf()), deleteOrphanFiles(services)]),
+  )
 
   expect(listFileNames()).toEqual(['report.pdf'])
 })

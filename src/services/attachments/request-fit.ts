@@ -30,7 +30,7 @@ function estimateFileBytes(attachment: Attachment): number {
   return PART_OVERHEAD_BYTES + (attachment.signature?.length ?? 0) + attachment.bytes * expansion
 }
 
-function sum(values: number[]): number {
+function sumValues(values: number[]): number {
   return values.reduce((total, value) => total + value, 0)
 }
 
@@ -51,7 +51,7 @@ export function findAttachmentError(
   const isTooLarge =
     attachments.filter(isImage).length > maxImageCount ||
     attachments.some((attachment) => isOversizedImage(model, attachment)) ||
-    estimateTextBytes(text) + sum(attachments.map(estimateFileBytes)) > maxRequestBytes
+    estimateTextBytes(text) + sumValues(attachments.map(estimateFileBytes)) > maxRequestBytes
   return isTooLarge ? 'request_too_large' : null
 }
 
@@ -71,7 +71,8 @@ export function selectEarlierFiles(
   )
   const files = [...candidates, ...promptFiles]
   let imageCount = files.filter(isImage).length
-  let requestBytes = sum(texts.map(estimateTextBytes)) + sum(files.map(estimateFileBytes))
+  let requestBytes =
+    sumValues(texts.map(estimateTextBytes)) + sumValues(files.map(estimateFileBytes))
 
   const selectedFiles = new Set(candidates)
   const documents = candidates.filter((file) => !isImage(file))

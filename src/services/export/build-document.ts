@@ -1,4 +1,5 @@
 import type { Cost } from '@/domain/cost'
+import { LONG_DATE_FORMAT } from '@/domain/date-formats'
 import type { ExportTarget } from '@/domain/export-target'
 import type { Message } from '@/domain/message'
 import { getModelName, isSameModel, type ModelInfo, type ModelRef } from '@/domain/model'
@@ -14,12 +15,6 @@ import { buildSynthesisBlocks } from './synthesis-blocks'
 import { buildUsageBlocks, type UsageEntry } from './usage-table'
 
 const MAX_HEADLINE_LENGTH = 120
-
-const DATE_FORMAT = new Intl.DateTimeFormat('en-US', {
-  day: 'numeric',
-  month: 'long',
-  year: 'numeric',
-})
 
 function formatModelLabel(models: readonly ModelInfo[], model: ModelRef): string {
   return `${getModelName(models, model)} (${PROVIDER_NAMES[model.providerId]})`
@@ -121,8 +116,8 @@ function buildContent(
 }
 
 function summarizeSource({ conversation, turns }: ExportSource, exportedAt: number): string {
-  const startDate = DATE_FORMAT.format(turns[0]?.prompt.createdAt ?? conversation.createdAt)
-  const exportDate = DATE_FORMAT.format(exportedAt)
+  const startDate = LONG_DATE_FORMAT.format(turns[0]?.prompt.createdAt ?? conversation.createdAt)
+  const exportDate = LONG_DATE_FORMAT.format(exportedAt)
   return [
     startDate,
     turns.length > 1 && formatQuantity(turns.length, 'prompt'),

@@ -3,7 +3,7 @@ import { REQUEST_ERROR_DESCRIPTIONS } from '@/domain/error-description'
 import { hasContent } from '@/domain/history'
 import { isPending, type Message } from '@/domain/message'
 import { getModelName, type ModelInfo } from '@/domain/model'
-import { formatElapsedTime, formatTokenCount } from '@/domain/number-format'
+import { formatElapsedTime, listTokenTexts } from '@/domain/number-format'
 import { PROVIDER_NAMES } from '@/domain/provider'
 import { listReplyNotes } from '@/domain/reply-notes'
 
@@ -15,8 +15,7 @@ export function listFigureTexts(figures: RequestFigures): string[] {
   const { inputTokens, outputTokens, durationMs, isUsageEstimated } = figures
   if (inputTokens === null || outputTokens === null) return []
   return [
-    `${formatTokenCount(inputTokens, isUsageEstimated)} in`,
-    `${formatTokenCount(outputTokens, isUsageEstimated)} out`,
+    ...listTokenTexts({ inputTokens, outputTokens, isUsageEstimated }),
     ...(durationMs === null ? [] : [formatElapsedTime(durationMs)]),
     formatCost(figures),
   ]

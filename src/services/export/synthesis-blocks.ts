@@ -1,17 +1,14 @@
 import type { Message } from '@/domain/message'
 import { getModelName, type ModelInfo } from '@/domain/model'
+import { joinNames } from '@/domain/name-list'
 import type { Synthesis } from '@/domain/synthesis'
 import { buildClaimSections, type ClaimSection, type Statement } from '@/domain/synthesis-claims'
-import { describeQuoteStatus, findSourceReply } from '@/domain/synthesis-quotes'
+import { describeQuoteStatus } from '@/domain/synthesis-quotes'
+import { findExclusionReason } from '@/domain/synthesis-sources'
 
 import type { DocumentBlock, DocumentStatement } from './document-model'
 import { formatRuns } from './markdown-source'
 import { listFigureTexts } from './message-blocks'
-
-function joinNames(names: string[]): string {
-  const leadingNames = names.slice(0, -1).join(', ')
-  return [leadingNames, names.at(-1)].filter(Boolean).join(' and ')
-}
 
 function convertStatement(
   { runs, quotes }: Statement,
@@ -55,10 +52,11 @@ function listWarnings(
   models: readonly ModelInfo[],
 ): string[] {
   const omittedNames = replies
-    .filter((reply) => !synthesis.sources.some((source) => findSourceReply(source, [reply])))
+    .filter((reply) => findExclusionReason(reply, synthesis.sources) !== null)
     .map((reply) => getModelName(models, reply))
   return [
-    omittedNames.length > 0 && `Not included: the current answer of ${joinNames(omittedNames)}.`,
+    omittedNames.length > 0 &&
+      `Not included, because unfinished or newer than this synthesis: ${joinNames(omittedNames)}.`,
     synthesis.isUnstructured &&
       'The reply was not in the expected format, so all of it is under Consensus and no quote was checked.',
   ].filter((warning) => warning !== false)

@@ -1,3 +1,6 @@
+import type { Message } from '@/domain/message'
+import { convertToFailure } from '@/domain/request-error'
+
 import { prepareGeneratedImage } from '../attachments/generated-images'
 import { reportError } from '../notices'
 import type { Services } from '../services'
@@ -13,7 +16,6 @@ function convertOutcome(
   { status, error, progress, metrics, omittedFileCount }: ReplyOutcome,
   endedAt: number,
 ): ReplyResult {
-  const retryAfterSeconds = error?.retryAfterSeconds ?? null
   return {
     ...metrics,
     status,
@@ -22,10 +24,23 @@ function convertOutcome(
     reasoningText: progress.reasoningText,
     signature: progress.signature,
     finishReason: status === 'done' ? progress.finishReason : null,
-    errorKind: error?.kind ?? null,
-    errorMessage: error?.message || null,
-    retryAt: retryAfterSeconds === null ? null : endedAt + retryAfterSeconds * 1000,
+    ...convertToFailure(error, endedAt),
   }
+}
+
+/** A failed reply takes the new failure. A finished one stays finished, and a notice shows it. */
+function restoreReply(
+  services: Services,
+  attempt: ReplyAttempt,
+  reply: Message,
+  { error, metrics }: ReplyOutcome,
+): Promise<void> {
+  if (error && reply.status === 'error') {
+    const failure = convertToFailure(error, services.dependencies.getTime())
+    return saveReply(services, attempt, { ...reply, ...failure }, metrics)
+  }
+  if (error) reportError(services, error)
+  return saveReply(services, attempt, reply, metrics)
 }
 
 export async function finishReply(
@@ -34,11 +49,9 @@ export async function finishReply(
   outcome: ReplyOutcome,
 ): Promise<void> {
   const hasAnswer = outcome.progress.text !== '' || outcome.progress.images.length > 0
-  if (attempt.replacedReply && !hasAnswer) {
-    if (outcome.error) reportError(services, outcome.error)
-    await saveReply(services, attempt, attempt.replacedReply, outcome.metrics)
-    return
-  }
+  if (attempt.replacedReply && !hasAnswer)
+    return restoreReply(services, attempt, attempt.replacedReply, outcome)
+
   const result = convertOutcome(outcome, services.dependencies.getTime())
   if (!hasAnswer) return saveReply(services, attempt, result, outcome.metrics)
 
@@ -49,7 +62,7 @@ export async function finishReply(
   )
   const attachments = images.map((image) => image.attachment)
   await saveReply(services, attempt, { ...result, attachments }, outcome.metrics, {
-    added: images,
-    removed: attempt.earlierImages,
+    addedImages: images,
+    removedImages: attempt.replacedReply?.attachments ?? [],
   })
 }

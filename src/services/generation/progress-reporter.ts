@@ -9,13 +9,13 @@ const PUBLISH_INTERVAL_MS = 50
 const CHECKPOINT_INTERVAL_MS = 1000
 
 export interface ProgressReporter {
-  report(progress: RequestProgress, measure: () => ReplyMetrics): void
+  report(progress: RequestProgress, measureMetrics: () => ReplyMetrics): void
   dispose(): void
 }
 
 /** Throttles one reply's progress to the screen, and checkpoints it to the database. */
 export function createProgressReporter(services: Services, messageId: string): ProgressReporter {
-  let latest: { progress: RequestProgress; measure: () => ReplyMetrics } | undefined
+  let latest: { progress: RequestProgress; measureMetrics: () => ReplyMetrics } | undefined
   let publishTimer: ReturnType<typeof setTimeout> | undefined
   let hasUnsavedProgress = false
 
@@ -29,7 +29,7 @@ export function createProgressReporter(services: Services, messageId: string): P
   function writeCheckpoint(): void {
     if (!latest) return
     const { text, reasoningText } = latest.progress
-    const state = { status: 'streaming' as const, text, reasoningText, ...latest.measure() }
+    const state = { status: 'streaming' as const, text, reasoningText, ...latest.measureMetrics() }
     publishLiveReply(services, messageId, { state })
     if (!hasUnsavedProgress) return
     hasUnsavedProgress = false
@@ -47,10 +47,10 @@ export function createProgressReporter(services: Services, messageId: string): P
   })
 
   return {
-    report(progress, measure) {
+    report(progress, measureMetrics) {
       if (!hasOutput(progress)) return
       const isFirstOutput = latest === undefined
-      latest = { progress, measure }
+      latest = { progress, measureMetrics }
       hasUnsavedProgress = true
       if (isFirstOutput) {
         publishContent()

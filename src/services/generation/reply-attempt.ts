@@ -1,4 +1,3 @@
-import type { Attachment } from '@/domain/attachment'
 import type { Thread, Turn } from '@/domain/conversation'
 import type { Message } from '@/domain/message'
 
@@ -13,8 +12,6 @@ export interface ReplyAttempt {
   turn: Turn
   /** The attempts of one turn share it. */
   readContent: ContentReader
-  /** The images of an earlier attempt, which stay unless this one produces an answer. */
-  earlierImages: Attachment[]
-  /** For Regenerate: the earlier reply, which returns if this attempt produces no answer. */
-  replacedReply?: Message
+  /** For Retry and Regenerate: the earlier reply, which returns if this attempt has no answer. */
+  replacedReply: Message | null
 }

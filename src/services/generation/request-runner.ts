@@ -30,8 +30,8 @@ export interface RequestOutcome {
 
 interface RequestOptions {
   stopSignal: AbortSignal
-  /** Called for each batch with content. `measure` returns the metrics at the time of its call. */
-  onProgress?(progress: RequestProgress, measure: () => ReplyMetrics): void
+  /** Called for each batch with content. `measureMetrics` returns the metrics at the time of its call. */
+  onProgress?(progress: RequestProgress, measureMetrics: () => ReplyMetrics): void
 }
 
 function countInputCharacters({ instructions, messages }: RequestContent): number {
@@ -102,9 +102,10 @@ export async function runRequest(
   const prices = await loadPriceList(services)
   const progress = createRequestProgress()
   const startedAt = getTime()
-  const measure = (): ReplyMetrics =>
+  const measureMetrics = (): ReplyMetrics =>
     measureProgress(content, progress, prices, getTime() - startedAt)
 
+  let wasSent = false
   let wasInBackground = false
   const unsubscribe = services.device.subscribe((device) => {
     wasInBackground ||= !device.isForeground
@@ -112,25 +113,31 @@ export async function runRequest(
   const timeoutMs = content.model.isImageOnly ? IMAGE_TIMEOUT_MS : STREAM_TIMEOUT_MS
   try {
     await callProvider(services, content.model.providerId, (provider) =>
-      runWithIdleTimeout(services, { timeoutMs, stopSignal }, ({ signal, markActivity }) =>
-        receiveBatches(provider, { ...content, signal }, (batch) => {
+      runWithIdleTimeout(services, { timeoutMs, stopSignal }, ({ signal, markActivity }) => {
+        wasSent = true
+        return receiveBatches(provider, { ...content, signal }, (batch) => {
           markActivity()
           const elapsedMs = getTime() - startedAt
           for (const event of batch) applyStreamEvent(progress, event, elapsedMs)
-          if (batch.length > 0) onProgress?.(progress, measure)
-        }),
-      ),
+          if (batch.length > 0) onProgress?.(progress, measureMetrics)
+        })
+      }),
     )
     const isDone = progress.finishReason !== null
     if (!isDone && !stopSignal.aborted) throw new RequestError('provider_error')
-    return { status: isDone ? 'done' : 'stopped', error: null, progress, metrics: measure() }
+    return {
+      status: isDone ? 'done' : 'stopped',
+      error: null,
+      progress,
+      metrics: wasSent ? measureMetrics() : EMPTY_METRICS,
+    }
   } catch (thrown) {
     const hasConsumedTokens = hasOutput(progress) || Boolean(progress.reportedUsage.inputTokens)
     return {
       status: 'error',
       error: classifyFailure(thrown, wasInBackground),
       progress,
-      metrics: hasConsumedTokens ? measure() : EMPTY_METRICS,
+      metrics: hasConsumedTokens ? measureMetrics() : EMPTY_METRICS,
     }
   } finally {
     unsubscribe()

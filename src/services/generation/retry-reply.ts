@@ -1,15 +1,16 @@
-import { findThread, updatePreferredMessage } from '@/database/conversation-repository'
+import { findThread } from '@/database/conversation-repository'
 import type { Session } from '@/database/database'
 import { findMessage, updateMessage } from '@/database/message-repository'
+import { hasContent } from '@/domain/history'
 import { EMPTY_METRICS } from '@/domain/message'
 
 import { createContentReader } from '../attachments/content-reader'
+import { assertOnline } from '../connectivity'
 import { invalidateConversation } from '../query-keys'
 import type { Services } from '../services'
 import { runTask } from '../tasks'
 import { generateReply } from './generate-reply'
 import type { ReplyAttempt } from './reply-attempt'
-import { assertOnline } from './usable-model'
 
 /** Sets the reply to `queued` for the thread's current model. */
 async function requeueReply(
@@ -23,11 +24,13 @@ async function requeueReply(
 
   const { turn, message } = found
   const attemptId = dependencies.createId()
-  const isRegeneration = message.status !== 'error'
+  const replacedReply = message.status !== 'error' || hasContent(message) ? message : null
   await updateMessage(session, messageId, {
     ...EMPTY_METRICS,
-    // A regenerated reply keeps its text in the row until new text replaces it.
-    ...(isRegeneration ? {} : { text: '', reasoningText: '', searchText: '' }),
+    replacedReply,
+    text: '',
+    reasoningText: '',
+    searchText: '',
     status: 'queued',
     attemptId,
     providerId: thread.providerId,
@@ -38,15 +41,13 @@ async function requeueReply(
     retryAt: null,
     omittedFileCount: 0,
   })
-  if (turn.preferredMessageId === messageId) await updatePreferredMessage(session, turn.id, null)
   return {
     attemptId,
     messageId,
     thread,
     turn,
     readContent: createContentReader(dependencies.fileStorage),
-    earlierImages: message.attachments,
-    replacedReply: isRegeneration ? message : undefined,
+    replacedReply,
   }
 }
 

@@ -1,3 +1,4 @@
+import { clearPreference } from '@/database/conversation-repository'
 import { replaceAttachments, updateMessage } from '@/database/message-repository'
 import type { Attachment } from '@/domain/attachment'
 import type { Message, ReplyMetrics } from '@/domain/message'
@@ -18,8 +19,8 @@ import { recordUsage } from './usage-recording'
 export type ReplyResult = Partial<Message> & Pick<Message, 'text' | 'reasoningText'>
 
 interface ImageChanges {
-  added: GeneratedImage[]
-  removed: Attachment[]
+  addedImages: GeneratedImage[]
+  removedImages: Attachment[]
 }
 
 /**
@@ -30,31 +31,33 @@ export async function saveReply(
   services: Services,
   { attemptId, messageId, thread }: Pick<ReplyAttempt, 'attemptId' | 'messageId' | 'thread'>,
   result: ReplyResult,
-  consumed: ReplyMetrics,
-  { added, removed }: ImageChanges = { added: [], removed: [] },
+  attemptMetrics: ReplyMetrics,
+  { addedImages, removedImages }: ImageChanges = { addedImages: [], removedImages: [] },
 ): Promise<void> {
   const { conversationId } = thread
-  const addedAttachments = added.map((image) => image.attachment)
+  const addedAttachments = addedImages.map((image) => image.attachment)
+  const isEarlierReply = result.attemptId !== undefined && result.attemptId !== attemptId
   const at = services.dependencies.getTime()
 
   async function writeRows(): Promise<void> {
     await services.database.write(async (session) => {
       const searchText = normalizeSearchText(result.text)
-      await updateMessage(session, messageId, { ...result, searchText })
-      if (added.length > 0 || removed.length > 0) {
+      await updateMessage(session, messageId, { ...result, searchText, replacedReply: null })
+      if (!isEarlierReply) await clearPreference(session, messageId)
+      if (addedImages.length > 0 || removedImages.length > 0) {
         await replaceAttachments(session, messageId, addedAttachments)
       }
       const attempt = { attemptId, conversationId, kind: 'chat' as const, model: thread, at }
-      await recordUsage(session, attempt, consumed)
+      await recordUsage(session, attempt, attemptMetrics)
     })
     await invalidateConversation(services, conversationId, [thread.id])
     forgetLiveReply(services, messageId)
-    await deleteAttachmentFiles(services, removed)
+    await deleteAttachmentFiles(services, removedImages)
   }
 
   try {
     // The files come first: the screen loads them as soon as the result is published.
-    await writeGeneratedImages(services, added)
+    await writeGeneratedImages(services, addedImages)
     publishLiveReply(services, messageId, { content: result, state: result })
     await writeRows()
   } catch {
@@ -63,9 +66,9 @@ export async function saveReply(
     publishLiveReply(services, messageId, {
       content: result,
       state: { ...result, threadId: thread.id, status: 'error', errorKind: 'storage_failed' },
-      unsavedImageUris: mapDataUris(added),
+      unsavedImageUris: mapDataUris(addedImages),
       async retrySave() {
-        await writeGeneratedImages(services, added)
+        await writeGeneratedImages(services, addedImages)
         await writeRows()
       },
     })

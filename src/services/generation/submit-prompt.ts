@@ -17,6 +17,7 @@ import { deriveTitle } from '@/domain/title'
 
 import { createContentReader } from '../attachments/content-reader'
 import { dismissImportFailures, selectImports } from '../attachments/draft-attachments'
+import { assertOnline } from '../connectivity'
 import { forgetDraft } from '../drafts'
 import { invalidateConversation } from '../query-keys'
 import type { Services } from '../services'
@@ -24,7 +25,6 @@ import { isReplyTask, runTask, stopTasks } from '../tasks'
 import { generateReply } from './generate-reply'
 import type { ReplyAttempt } from './reply-attempt'
 import { saveUnsavedReplies } from './save-reply'
-import { assertOnline } from './usable-model'
 
 async function createConversation(
   { dependencies }: Services,
@@ -73,7 +73,7 @@ async function appendTurn(
       { ...shared, id: messageId, role: 'assistant', status: 'queued', attemptId },
     ])
     await replaceAttachments(session, promptId, attachments)
-    attempts.push({ attemptId, messageId, thread, turn, readContent, earlierImages: [] })
+    attempts.push({ attemptId, messageId, thread, turn, readContent, replacedReply: null })
   }
   return attempts
 }

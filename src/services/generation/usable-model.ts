@@ -1,15 +1,9 @@
 import { findModel, type ModelInfo, type ModelRef } from '@/domain/model'
-import { RefusalError } from '@/domain/refusal-error'
 import { RequestError } from '@/domain/request-error'
 
 import { loadModels } from '../model-catalog'
 import type { Services } from '../services'
 import { getProviderSettings } from '../settings'
-
-export function assertOnline(services: Services): void {
-  if (services.device.getState().isOnline) return
-  throw new RefusalError('cannot send while offline', "You're offline. Connect and try again.")
-}
 
 /** Rejects with the `RequestError` that says why no request can go to `ref`. */
 export async function getUsableModel(services: Services, ref: ModelRef): Promise<ModelInfo> {

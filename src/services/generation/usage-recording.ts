@@ -1,5 +1,5 @@
 import type { Session } from '@/database/database'
-import { insertUsageRecord } from '@/database/usage-repository'
+import { upsertUsageRecord } from '@/database/usage-repository'
 import type { ReplyMetrics } from '@/domain/message'
 import type { ModelRef } from '@/domain/model'
 import type { UsageRecord } from '@/domain/usage-record'
@@ -15,7 +15,7 @@ export async function recordUsage(
   { inputTokens, outputTokens, costNanoUsd, isUsageEstimated }: ReplyMetrics,
 ): Promise<void> {
   if (inputTokens === null || outputTokens === null) return
-  await insertUsageRecord(session, {
+  await upsertUsageRecord(session, {
     ...attempt,
     providerId: model.providerId,
     modelId: model.modelId,

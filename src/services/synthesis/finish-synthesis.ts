@@ -2,7 +2,7 @@ import { upsertSynthesis } from '@/database/synthesis-repository'
 import type { Turn } from '@/domain/conversation'
 import { describeError } from '@/domain/error-description'
 import type { ModelRef } from '@/domain/model'
-import { RequestError } from '@/domain/request-error'
+import { convertToFailure, RequestError } from '@/domain/request-error'
 import type { Synthesis, SynthesisSource } from '@/domain/synthesis'
 import { parseSynthesisReply } from '@/domain/synthesis-parser'
 
@@ -18,23 +18,19 @@ export interface SynthesisAttempt {
   turn: Turn
   model: ModelRef
   sources: SynthesisSource[]
+  isRegeneration: boolean
 }
 
-/** A complete reply also fails if it is a refusal or has no text. */
-function findError({ status, error, progress }: RequestOutcome): RequestError | null {
+/** A complete reply also fails if it is a refusal, is empty, or would replace a whole one with a part. */
+function findError(
+  { status, error, progress }: RequestOutcome,
+  isRegeneration: boolean,
+): RequestError | null {
   if (status !== 'done') return error
   if (progress.finishReason === 'refusal') return new RequestError('bad_request')
+  if (isRegeneration && progress.finishReason === 'length')
+    return new RequestError('provider_error', "The reply was cut off at the model's length limit.")
   return progress.text.trim() === '' ? new RequestError('provider_error') : null
-}
-
-function createFailedRun(model: ModelRef, error: RequestError, endedAt: number): SynthesisRun {
-  const { kind, message, retryAfterSeconds } = error
-  const retryAt = retryAfterSeconds === null ? null : endedAt + retryAfterSeconds * 1000
-  return {
-    status: 'failed',
-    model,
-    failure: { errorKind: kind, errorMessage: message || null, retryAt },
-  }
 }
 
 function createSynthesis(
@@ -70,11 +66,11 @@ export async function finishSynthesis(
   const { attemptId, turn, model } = attempt
   const { conversationId } = turn
   const at = services.dependencies.getTime()
-  const error = findError(outcome)
+  const error = findError(outcome, attempt.isRegeneration)
   const synthesis =
     outcome.status === 'done' && !error ? createSynthesis(attempt, outcome, at) : null
   const unsuccessfulRun: SynthesisRun = error
-    ? createFailedRun(model, error, at)
+    ? { status: 'failed', model, failure: convertToFailure(error, at) }
     : { status: 'stopped' }
 
   async function saveResult(): Promise<void> {

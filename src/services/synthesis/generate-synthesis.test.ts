@@ -265,3 +265,14 @@ test('a synthesis that the system ends midway keeps a record of its tokens', asy
   const kinds = await device.connection.query('SELECT kind FROM usage_records', [])
   expect(kinds).toContainEqual(['synthesis'])
 })
+
+test('a Regenerate that is cut off keeps the earlier synthesis', async () => {
+  const { completeSynthesis, startSynthesis, readSynthesis } = await startComparison()
+  await completeSynthesis('First')
+  const stream = await startSynthesis()
+
+  await stream.emitText('{"consensus": "- cut')
+  await stream.finish(USAGE, 'length')
+
+  expect(await readSynthesis()).toMatchObject({ consensus: 'First' })
+})

@@ -7,9 +7,10 @@ import { MIN_SOURCE_COUNT, type SynthesisSections } from '@/domain/synthesis'
 import { SECTION_LABELS } from '@/domain/synthesis-claims'
 import { assignRandomLabels, listSourceReplies } from '@/domain/synthesis-sources'
 
+import { assertOnline } from '../connectivity'
 import type { RequestProgress } from '../generation/request-progress'
 import { runRequest } from '../generation/request-runner'
-import { assertOnline, getUsableModel } from '../generation/usable-model'
+import { getUsableModel } from '../generation/usable-model'
 import { recordUsage } from '../generation/usage-recording'
 import { loadModels } from '../model-catalog'
 import type { Services } from '../services'
@@ -36,13 +37,13 @@ async function getSynthesisModel(services: Services): Promise<ModelInfo> {
 /** Calls `onSection` as each section's field name arrives in the JSON. */
 function createSectionReporter(
   onSection: (sectionKey: keyof SynthesisSections, metrics: ReplyMetrics) => void,
-): (progress: RequestProgress, measure: () => ReplyMetrics) => void {
+): (progress: RequestProgress, measureMetrics: () => ReplyMetrics) => void {
   let scannedLength = 0
-  return ({ text }, measure) => {
+  return ({ text }, measureMetrics) => {
     const newText = text.slice(Math.max(scannedLength - SCAN_OVERLAP_LENGTH, 0))
     scannedLength = text.length
     const section = SECTION_LABELS.findLast(({ key }) => newText.includes(`"${key}"`))
-    if (section) onSection(section.key, measure())
+    if (section) onSection(section.key, measureMetrics())
   }
 }
 
@@ -51,7 +52,7 @@ async function requestSynthesis(
   turn: Turn,
   stopSignal: AbortSignal,
 ): Promise<void> {
-  const { promptText, replies } = await loadTurnSynthesis(services, turn.id)
+  const { promptText, replies, synthesis } = await loadTurnSynthesis(services, turn.id)
   const answers = assignRandomLabels(listSourceReplies(replies))
   if (answers.length < MIN_SOURCE_COUNT) {
     throw new RefusalError(
@@ -82,7 +83,11 @@ async function requestSynthesis(
       .catch(() => undefined)
   })
   const outcome = await runRequest(services, content, { stopSignal, onProgress })
-  await finishSynthesis(services, { attemptId, turn, model, sources }, outcome)
+  await finishSynthesis(
+    services,
+    { attemptId, turn, model, sources, isRegeneration: synthesis !== null },
+    outcome,
+  )
 }
 
 /**

@@ -1,5 +1,5 @@
-import type { Message } from '@/domain/message'
 import type { ModelRef } from '@/domain/model'
+import type { FailureDetails } from '@/domain/request-error'
 import type { Synthesis, SynthesisSections, SynthesisSource } from '@/domain/synthesis'
 
 /** The state of a turn's latest synthesis attempt, until its result is stored or dismissed. */
@@ -12,7 +12,7 @@ export type SynthesisRun =
   | {
       status: 'failed'
       model: ModelRef
-      failure: Pick<Message, 'errorKind' | 'errorMessage' | 'retryAt'>
+      failure: FailureDetails
     }
   /** The final write failed. `synthesis` is null if the attempt has only usage to store. */
   | { status: 'unsaved'; synthesis: Synthesis | null; message: string; retrySave(): Promise<void> }

@@ -53,19 +53,19 @@ export function FigureLines({
   )
 }
 
-interface FigureRowProps extends FigureLinesProps {
+interface ShareRowProps extends FigureLinesProps {
   providerId: ProviderId
   shareRatio: number
   children?: ReactNode
 }
 
 /** `FigureLines` with the provider's logo and a share bar in its colour. */
-export function FigureRow({
+export function ShareRow({
   providerId,
   shareRatio,
   children,
   ...lines
-}: FigureRowProps): ReactElement {
+}: ShareRowProps): ReactElement {
   const { colors, providerColors } = useTheme()
   return (
     <View style={[styles.row, { borderBottomColor: colors.separator }]}>
