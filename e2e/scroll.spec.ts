@@ -5,6 +5,9 @@ import { clickButton, getButton, openApp, sendPrompt, startConversation } from '
 
 const END_TOLERANCE = 40
 
+// Two columns are in view.
+test.use({ viewport: { width: 744, height: 700 } })
+
 function getTranscript(page: Page, providerId: string) {
   return page.getByTestId(`column-${providerId}`).getByTestId('transcript')
 }
@@ -49,7 +52,7 @@ test('a column that the reader scrolled up keeps its offset while it streams', a
   expect((await measureScroll(transcript)).offset).toBe(offset)
 })
 
-test('the other columns keep following their end', async ({ page }) => {
+test('the column beside it keeps following its end', async ({ page }) => {
   const transcript = await scrollUpWhileStreaming(page)
 
   await waitForLine(transcript, 60)

@@ -28,6 +28,8 @@ test('the Compare route streams five real adapters from a loopback server', asyn
     await submitText(MOONS_PROMPT)
     await act(() => Promise.all(services.tasks.getState().map((task) => task.completion)))
     await advanceTime()
+    // Columns out of view show their text a moment later.
+    await advanceTime(100)
 
     for (const column of PROVIDER_IDS.map(getColumn)) {
       expect(column.getByText('Done')).toBeOnTheScreen()

@@ -5,10 +5,11 @@ import {
   useEffectEvent,
   useImperativeHandle,
   useRef,
+  useState,
 } from 'react'
 import { AccessibilityInfo, ScrollView, StyleSheet } from 'react-native'
 
-import { InViewContext } from '@/components/message/in-view-context'
+import { InViewContext } from '@/components/message/use-displayed-text'
 import type { PassageLocation } from '@/hooks/use-passage-location'
 import type { ConversationDetail } from '@/services/conversations'
 
@@ -34,6 +35,16 @@ export function CompareColumns({ ref, ...props }: CompareColumnsProps): ReactEle
   const scrollViewRef = useRef<ScrollView>(null)
   const snapInterval = layout.columnWidth + COLUMN_GAP
 
+  // Between two snap points, a neighbour is partly on screen too.
+  const [isBetweenColumns, setIsBetweenColumns] = useState(false)
+  const swipeMargin = isBetweenColumns ? 1 : 0
+
+  function handleScroll(offset: number): void {
+    const index = Math.round(offset / snapInterval)
+    setIsBetweenColumns(Math.abs(offset - index * snapInterval) > COLUMN_GAP)
+    onScrollToIndex(index)
+  }
+
   function scrollToIndex(index: number, animated: boolean): void {
     scrollViewRef.current?.scrollTo({ x: index * snapInterval, animated })
   }
@@ -58,17 +69,16 @@ export function CompareColumns({ ref, ...props }: CompareColumnsProps): ReactEle
       snapToInterval={snapInterval}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      scrollEventThrottle={32}
-      onScroll={(event) =>
-        onScrollToIndex(Math.round(event.nativeEvent.contentOffset.x / snapInterval))
-      }
+      scrollEventThrottle={16}
+      onScroll={(event) => handleScroll(event.nativeEvent.contentOffset.x)}
       onContentSizeChange={() => scrollToIndex(firstVisibleIndex, false)}
       contentContainerStyle={styles.columns}
     >
       {detail.threads.map((thread, index) => {
         const latestExchange = detail.latestExchanges[index]
         const isInView =
-          index >= firstVisibleIndex && index < firstVisibleIndex + layout.visibleCount
+          index >= firstVisibleIndex - swipeMargin &&
+          index < firstVisibleIndex + layout.visibleCount + swipeMargin
         return (
           latestExchange && (
             <InViewContext key={thread.id} value={isInView}>

@@ -28,13 +28,13 @@ export function createProgressReporter(services: Services, messageId: string): P
 
   function writeCheckpoint(): void {
     if (!latest) return
-    const { text, reasoningText } = latest.progress
-    const state = { status: 'streaming' as const, text, reasoningText, ...latest.measureMetrics() }
+    const state = { status: 'streaming' as const, ...latest.measureMetrics() }
     publishLiveReply(services, messageId, { state })
     if (!hasUnsavedProgress) return
     hasUnsavedProgress = false
+    const { text, reasoningText } = latest.progress
     services.database
-      .write((session) => updateMessage(session, messageId, state))
+      .write((session) => updateMessage(session, messageId, { ...state, text, reasoningText }))
       .catch(() => {
         // The next checkpoint tries again, and the final write reports a lasting failure.
         hasUnsavedProgress = true
