@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test'
 
 import { PROMPTS } from '../dev/fake-provider/scripted-answers'
-import { openApp, sendPrompt, startConversation } from './support/app'
+import { clickButton, openApp, sendPrompt, startConversation } from './support/app'
 
 test('a tap on a tab shows that column with the text that arrived out of view', async ({
   page,
@@ -27,4 +27,19 @@ test('a comparison is still there after a reload', async ({ page }) => {
   await page.reload()
 
   await expect(page.getByTestId('column-openai').getByText(/Three moons of Jupiter/)).toBeVisible()
+})
+
+test('an answer that ended out of view waits at its start', async ({ page }) => {
+  await openApp(page)
+  await clickButton(page, /^Is it safe to keep a laptop/)
+  await sendPrompt(page, PROMPTS.bayes)
+  const column = page.getByTestId('column-groq')
+  await column.getByText('Before you trust a result').waitFor()
+
+  await page.getByRole('tab', { name: 'Groq, Done' }).click()
+
+  await expect(column.getByRole('heading', { name: 'Bayes’ theorem' })).toBeInViewport({
+    ratio: 0.9,
+  })
+  await expect(column.getByText('A worked example', { exact: true })).toBeInViewport()
 })

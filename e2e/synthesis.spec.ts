@@ -20,7 +20,7 @@ test.beforeEach(async ({ page }) => {
 
 async function showPassage(page: Page) {
   await clickButton(page, /^An 80% limit/)
-  await clickButton(page, new RegExp(`^Show “${PASSAGE}`))
+  await clickButton(page, new RegExp(`^“${PASSAGE}`))
 }
 
 function getHighlight(page: Page) {

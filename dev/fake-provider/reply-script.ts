@@ -33,7 +33,7 @@ export function composeReply({ model, messages, jsonSchema }: ChatRequest): Repl
     : `This answer is scripted: a test key is in use, so nothing was sent to ${model.displayName}. ` +
       `Add a real key in Settings for a real answer, or try “${PROMPTS.moons}”.`
   return {
-    text: [...describeFiles(parts), answer].join('\n\n'),
+    text: [...new Set(describeFiles(parts)), answer].join('\n\n'),
     reasoningText: model.reasoningMode === 'none' ? '' : (script?.reasoningText ?? ''),
   }
 }

@@ -36,7 +36,7 @@ defineScreenshots('synthesis', async (page, captureScreen) => {
   await captureScreen('synthesis-quotes')
   await getButton(page, 'Share as Markdown').scrollIntoViewIfNeeded()
   await captureScreen('synthesis-sources')
-  await clickButton(page, /^Show “set it to 80%/)
+  await clickButton(page, /^“set it to 80%/)
   await captureScreen('synthesis-passage')
 
   await page.getByTestId('column-anthropic').getByRole('button', { name: 'Regenerate' }).click()

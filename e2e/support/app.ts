@@ -36,7 +36,7 @@ export async function openTab(page: Page, name: 'Chats' | 'Usage' | 'Settings') 
 
 export async function startConversation(page: Page, mode: 'Single' | 'Compare') {
   await clickButton(page, 'New')
-  await clickButton(page, `New ${mode}`)
+  await clickButton(page, new RegExp(`^New ${mode},`))
 }
 
 export async function sendPrompt(page: Page, text: string) {

@@ -51,7 +51,7 @@ export function createDocument(name: string, content: string): UploadedFile {
 export async function pickFiles(page: Page, picker: 'Photos' | 'Documents', files: UploadedFile[]) {
   await clickButton(page, 'Attach')
   const fileChooser = page.waitForEvent('filechooser')
-  await clickButton(page, picker)
+  await clickButton(page, new RegExp(`^${picker},`))
   await (await fileChooser).setFiles(files)
 }
 

@@ -5,6 +5,8 @@ import type { ProviderId } from '@/domain/provider'
 const lightColors = {
   card: '#ffffff',
   background: '#f5f5f5',
+  /** In the dark theme, `background` would not stand out from the dimmed screen behind it. */
+  sheet: '#f5f5f5',
   fill: '#ebebeb',
   separator: 'rgba(0, 0, 0, 0.08)',
   scrim: 'rgba(0, 0, 0, 0.32)',
@@ -45,6 +47,7 @@ export const darkTheme: Theme = {
   colors: {
     card: '#1a1a1a',
     background: '#0f0f0f',
+    sheet: '#1a1a1a',
     fill: '#2a2a2a',
     separator: 'rgba(255, 255, 255, 0.08)',
     scrim: 'rgba(0, 0, 0, 0.64)',

@@ -28,7 +28,7 @@ function renderComparison() {
 async function pickFiles(device: TestDevice, picker: 'Photos' | 'Documents', ...files: TestFile[]) {
   device.selectFiles(...files)
   await pressButton('Attach')
-  await pressButton(picker)
+  await pressButton(new RegExp(`^${picker},`))
 }
 
 async function completePrompt(text: string) {

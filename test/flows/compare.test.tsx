@@ -130,7 +130,7 @@ test('the column menu stops that column alone', async () => {
 
 test('a model chosen before the first prompt answers it', async () => {
   const { device } = await renderApp({ location: NEW_COMPARISON })
-  await pressButton('Model: GPT-6.2 Sol')
+  await pressButton('Model: GPT-6.2 Sol, OpenAI')
   await pressButton(screen.getByRole('radio', { name: 'GPT-6 Luna' }))
 
   await submitText(MOONS_PROMPT)

@@ -108,7 +108,7 @@ describe('the list', () => {
   test('names the mode, providers, time and cost of a row', async () => {
     await renderApp({ prepare: async (services) => void (await completeTurn(services, PROMPT)) })
 
-    expect(getRow(PROMPT)).toHaveAccessibleName(/Compare, OpenAI, Anthropic, .+, \$0\.\d{4}$/)
+    expect(getRow(PROMPT)).toHaveAccessibleName(/:\d\d.*, Compare, \$0\.\d{4}, OpenAI, Anthropic$/)
   })
 
   test('marks a conversation for as long as it streams', async () => {

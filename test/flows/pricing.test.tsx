@@ -55,7 +55,7 @@ test('lists only the models that match the search', async () => {
 
   await typeText('Search models', 'haiku')
 
-  expect(screen.getAllByRole('button', { name: /, Bundled$/ })).toHaveLength(1)
+  expect(screen.getAllByRole('button', { name: /, Bundled,/ })).toHaveLength(1)
 })
 
 test('marks a typed price as edited', async () => {
@@ -63,7 +63,9 @@ test('marks a typed price as edited', async () => {
 
   await editPrice(/^GPT-6 Luna,/, '0,15', '$2')
 
-  expect(screen.getByLabelText('GPT-6 Luna, $0.15 input, $2.00 output, Edited')).toBeOnTheScreen()
+  expect(
+    screen.getByLabelText('GPT-6 Luna, Edited, $0.15, $2.00, input and output'),
+  ).toBeOnTheScreen()
 })
 
 test('counts the edited prices in Settings', async () => {
@@ -81,7 +83,7 @@ test('keeps a price bundled when it is saved unchanged', async () => {
 
   await pressButton('Save price')
 
-  expect(screen.getByLabelText(/^GPT-6 Luna, .*, Bundled$/)).toBeOnTheScreen()
+  expect(screen.getByLabelText(/^GPT-6 Luna, Bundled,/)).toBeOnTheScreen()
 })
 
 test('resets an edited price to the bundled one', async () => {
@@ -91,7 +93,7 @@ test('resets an edited price to the bundled one', async () => {
   await pressButton(/^GPT-6 Luna,/)
   await pressButton('Reset price')
 
-  expect(screen.getByLabelText(/^GPT-6 Luna, .*, Bundled$/)).toBeOnTheScreen()
+  expect(screen.getByLabelText(/^GPT-6 Luna, Bundled,/)).toBeOnTheScreen()
 })
 
 test('shows the cause beside each refused field', async () => {
@@ -108,7 +110,7 @@ test('accepts a price of 0 for a model with no known price', async () => {
 
   await editPrice(/^Compound Next, No known price$/, '0', '0')
 
-  expect(screen.getByLabelText(/^Compound Next, \$0.00 input, \$0.00 output/)).toBeOnTheScreen()
+  expect(screen.getByLabelText(/^Compound Next, Edited, \$0.00, \$0.00/)).toBeOnTheScreen()
 })
 
 test('keeps the typed price and names the cause when the save fails', async () => {

@@ -144,7 +144,7 @@ test('Show closes the sheet and highlights the passage in its column', async () 
   await renderSynthesis()
   await pressButton(/^Ganymede is the largest moon\./)
 
-  await pressAndSettle(/^Show .* Found in Anthropic's answer/)
+  await pressAndSettle(/Found in Anthropic's answer. Show$/)
 
   expect(screen.queryByText('Consensus')).toBeNull()
   expect(getColumn('anthropic').getAllByTestId('markdown-highlight')[0]).toHaveTextContent(
@@ -256,9 +256,11 @@ test('Settings returns the synthesis model to automatic', async () => {
   })
   await pressButton('Synthesis model, Claude Haiku 5.5')
 
-  await pressAndSettle('Choose automatically')
+  await pressAndSettle(/^Choose automatically/)
 
-  expect(screen.getByRole('button', { name: 'Synthesis model, GPT-6.2 Sol' })).toBeVisible()
+  expect(
+    screen.getByRole('button', { name: 'Synthesis model, Automatic, GPT-6.2 Sol' }),
+  ).toBeVisible()
 })
 
 test('Export PDF shares the synthesis', async () => {

@@ -47,7 +47,10 @@ export function ModelRow({ model, price, isSelected, onSelect }: ModelRowProps):
         onSelect(model)
         closeSheet()
       }}
-      style={[styles.row, isSelected && { backgroundColor: colors.card }]}
+      style={[
+        styles.row,
+        isSelected && { backgroundColor: colors.card, borderColor: colors.separator },
+      ]}
     >
       <View style={styles.labels}>
         <AppText font="medium">{model.displayName}</AppText>
@@ -68,7 +71,9 @@ export function ModelRow({ model, price, isSelected, onSelect }: ModelRowProps):
 const styles = StyleSheet.create({
   row: {
     alignItems: 'center',
+    borderColor: 'transparent',
     borderRadius: radius.lg,
+    borderWidth: 1,
     flexDirection: 'row',
     gap: spacing.md,
     padding: spacing.md,

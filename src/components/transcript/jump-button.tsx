@@ -24,13 +24,13 @@ export function JumpButton({ onPress }: { onPress(): void }): ReactElement {
 const styles = StyleSheet.create({
   button: {
     alignItems: 'center',
-    alignSelf: 'center',
     borderRadius: radius.full,
     borderWidth: StyleSheet.hairlineWidth,
     bottom: spacing.md,
     height: 36,
     justifyContent: 'center',
     position: 'absolute',
+    right: spacing.md,
     width: 36,
   },
 })

@@ -1,6 +1,7 @@
 import {
   type ComponentType,
   type ReactElement,
+  use,
   useEffect,
   useEffectEvent,
   useRef,
@@ -9,6 +10,7 @@ import {
 import { ScrollView, StyleSheet, View } from 'react-native'
 
 import { ModelDivider } from '@/components/message/model-divider'
+import { InViewContext } from '@/components/message/use-displayed-text'
 import { ErrorState } from '@/components/ui/state-view'
 import { TextButton } from '@/components/ui/text-button'
 import type { Exchange, Thread } from '@/domain/conversation'
@@ -48,14 +50,20 @@ export function Transcript(props: TranscriptProps): ReactElement {
     location?.turnPosition ?? latestTurn.position,
   )
   const isStreaming = isPending(latestReply.status)
-  const { scrollViewRef, scrollViewProps, isFarFromEnd, followEnd, scrollToView } = useFollowScroll(
-    {
-      isInitiallyFollowing: location === undefined,
-      isStreaming,
-      onApproachStart: showEarlier,
-      onApproachEnd: showLater,
-    },
-  )
+  const {
+    scrollViewRef,
+    scrollViewProps,
+    isFarFromEnd,
+    followEnd,
+    setLatestTurnOffset,
+    scrollToView,
+  } = useFollowScroll({
+    isInitiallyFollowing: location === undefined,
+    isStreaming,
+    isInView: use(InViewContext),
+    onApproachStart: showEarlier,
+    onApproachEnd: showLater,
+  })
 
   const hasReachedTarget = useRef(false)
   const handleTargetLayout = useStableCallback((view: View) => {
@@ -101,20 +109,29 @@ export function Transcript(props: TranscriptProps): ReactElement {
         </View>
         {exchanges.map((exchange, index) => {
           const previousReply = exchanges[index - 1]?.reply
+          const isLatest = exchange.turn.position >= latestTurn.position
           return (
-            <ExchangeView
+            <View
               key={exchange.turn.id}
-              exchange={exchange}
-              isLatest={exchange.turn.position >= latestTurn.position}
-              isPromptShown={!(isPromptPinned && latestTurn.position === 0)}
-              hasModelChanged={
-                previousReply !== undefined && !isSameModel(previousReply, exchange.reply)
+              onLayout={
+                isLatest
+                  ? ({ nativeEvent }) => setLatestTurnOffset(nativeEvent.layout.y)
+                  : undefined
               }
-              ReplyFooter={ReplyFooter}
-              target={exchange.turn.position === location?.turnPosition ? location : undefined}
-              onTargetLayout={handleTargetLayout}
-              onChooseModel={handleChooseModel}
-            />
+            >
+              <ExchangeView
+                exchange={exchange}
+                isLatest={isLatest}
+                isPromptShown={!(isPromptPinned && latestTurn.position === 0)}
+                hasModelChanged={
+                  previousReply !== undefined && !isSameModel(previousReply, exchange.reply)
+                }
+                ReplyFooter={ReplyFooter}
+                target={exchange.turn.position === location?.turnPosition ? location : undefined}
+                onTargetLayout={handleTargetLayout}
+                onChooseModel={handleChooseModel}
+              />
+            </View>
           )
         })}
         {showLater ? (

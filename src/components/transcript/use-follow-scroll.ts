@@ -7,12 +7,14 @@ import { spacing } from '@/theme/tokens'
 const END_TOLERANCE = 32
 /** Absorbs the rounding of offsets to device pixels. */
 const ROUNDING_TOLERANCE = 2
-const JUMP_BUTTON_DISTANCE = 120
+/** The jump button shows beyond this many viewports from the end. */
+const JUMP_BUTTON_VIEWPORTS = { streaming: 0.25, finished: 2 }
 const PAGING_DISTANCE = 400
 
 interface FollowScrollOptions {
   isInitiallyFollowing: boolean
   isStreaming: boolean
+  isInView: boolean
   onApproachStart?(): void
   onApproachEnd?(): void
 }
@@ -22,6 +24,7 @@ interface FollowScroll {
   scrollViewProps: ScrollViewProps
   isFarFromEnd: boolean
   followEnd(): void
+  setLatestTurnOffset(offset: number): void
   scrollToView(view: View): void
 }
 
@@ -30,6 +33,7 @@ export function useFollowScroll(options: FollowScrollOptions): FollowScroll {
   const scrollViewRef = useRef<ScrollView>(null)
   const position = useRef({ offset: 0, contentHeight: 0, viewportHeight: 0 })
   const isFollowing = useRef(options.isInitiallyFollowing)
+  const latestTurnOffset = useRef(0)
   const isDragging = useRef(false)
   const [isFarFromEnd, setIsFarFromEnd] = useState(false)
 
@@ -39,13 +43,25 @@ export function useFollowScroll(options: FollowScrollOptions): FollowScroll {
   }
 
   function updateJumpButton(): void {
-    const isMeasured = position.current.viewportHeight > 0
-    setIsFarFromEnd(isMeasured && !isFollowing.current && getEndDistance() > JUMP_BUTTON_DISTANCE)
+    const viewportCount = JUMP_BUTTON_VIEWPORTS[options.isStreaming ? 'streaming' : 'finished']
+    const minDistance = position.current.viewportHeight * viewportCount
+    setIsFarFromEnd(minDistance > 0 && !isFollowing.current && getEndDistance() > minDistance)
+  }
+
+  /** An answer that ends out of view must not scroll past lines that nobody has read. */
+  function scrollToUnreadText(): void {
+    const { offset } = position.current
+    const unreadOffset = Math.max(offset, latestTurnOffset.current)
+    const endOffset = offset + getEndDistance()
+    scrollViewRef.current?.scrollTo({ y: Math.min(unreadOffset, endOffset), animated: false })
+    if (unreadOffset < endOffset) isFollowing.current = false
   }
 
   function handleResize(): void {
     if (isFollowing.current && !isDragging.current && getEndDistance() > 0) {
-      scrollViewRef.current?.scrollToEnd({ animated: false })
+      if (options.isInView || options.isStreaming)
+        scrollViewRef.current?.scrollToEnd({ animated: false })
+      else scrollToUnreadText()
     }
     updateJumpButton()
   }
@@ -77,6 +93,10 @@ export function useFollowScroll(options: FollowScrollOptions): FollowScroll {
   function followEnd(): void {
     isFollowing.current = true
     handleResize()
+  }
+
+  function setLatestTurnOffset(offset: number): void {
+    latestTurnOffset.current = offset
   }
 
   function scrollToView(view: View): void {
@@ -112,5 +132,12 @@ export function useFollowScroll(options: FollowScrollOptions): FollowScroll {
     },
   }
 
-  return { scrollViewRef, scrollViewProps, isFarFromEnd, followEnd, scrollToView }
+  return {
+    scrollViewRef,
+    scrollViewProps,
+    isFarFromEnd,
+    followEnd,
+    setLatestTurnOffset,
+    scrollToView,
+  }
 }

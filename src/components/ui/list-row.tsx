@@ -33,8 +33,7 @@ export function ListRow({
   const color = disabled ? 'disabled' : enabledColor
   return (
     <Touchable
-      aria-label={value ? `${label}, ${value}` : label}
-      accessibilityHint={description}
+      aria-label={[label, description, value].filter(Boolean).join(', ')}
       disabled={disabled}
       onPress={onPress}
       style={styles.row}

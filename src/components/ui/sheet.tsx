@@ -65,7 +65,7 @@ export function Sheet({ title, isTall, actions, onClose, children }: SheetProps)
       ref={sheetRef}
       snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
       enablePanDownToClose
-      backgroundStyle={{ backgroundColor: colors.background }}
+      backgroundStyle={{ backgroundColor: colors.sheet }}
       onClose={() => {
         onClose()
         afterCloseRef.current?.()

@@ -1,6 +1,6 @@
 import { router } from 'expo-router'
 import ChevronLeft from 'lucide-react-native/icons/chevron-left'
-import type { ReactElement, ReactNode } from 'react'
+import { Children, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { MAX_CHROME_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '@/theme/tokens'
@@ -10,7 +10,7 @@ import { IconButton } from './icon-button'
 
 interface StackHeaderProps {
   title: string | ReactElement
-  /** At most two icon buttons. */
+  /** Icon buttons. */
   children?: ReactNode
 }
 
@@ -22,9 +22,11 @@ export function navigateBack(): void {
 
 /** The header of a pushed screen. */
 export function StackHeader({ title, children }: StackHeaderProps): ReactElement {
+  // Equal sides centre the title. A long title then takes the space beside Back.
+  const flexBasis = Math.max(Children.count(children), 1) * MIN_TOUCH_SIZE
   return (
     <View style={styles.header}>
-      <View style={styles.side}>
+      <View style={[styles.back, { flexBasis }]}>
         <IconButton label="Back" icon={ChevronLeft} size={26} onPress={navigateBack} />
       </View>
       {typeof title === 'string' ? (
@@ -40,7 +42,7 @@ export function StackHeader({ title, children }: StackHeaderProps): ReactElement
       ) : (
         title
       )}
-      <View style={[styles.side, styles.actions]}>{children}</View>
+      <View style={[styles.actions, { flexBasis }]}>{children}</View>
     </View>
   )
 }
@@ -52,7 +54,7 @@ const styles = StyleSheet.create({
     minHeight: 48,
     paddingHorizontal: spacing.xs,
   },
-  side: { flexBasis: MIN_TOUCH_SIZE * 2, flexDirection: 'row', flexGrow: 1, flexShrink: 0 },
-  actions: { justifyContent: 'flex-end' },
+  back: { flexGrow: 1, flexShrink: 100, minWidth: MIN_TOUCH_SIZE },
+  actions: { flexDirection: 'row', flexGrow: 1, justifyContent: 'flex-end' },
   title: { flexShrink: 1 },
 })

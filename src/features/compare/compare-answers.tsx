@@ -18,6 +18,8 @@ const WIDE_TAB_WIDTH = 64
 interface CompareAnswersProps {
   detail: ConversationDetail
   isOverview: boolean
+  /** Puts the prompt and the tab bar in one row, as a tablet does. */
+  isWindowShort: boolean
   /** The keyboard leaves too little height for the prompt as well. */
   isPromptHidden: boolean
   onShowColumns(): void
@@ -30,7 +32,8 @@ export function CompareAnswers(props: CompareAnswersProps): ReactElement {
   const { width } = useWindowDimensions()
   const insets = useSafeAreaInsets()
   const layout = calculateColumnLayout(width - insets.left - insets.right, threads.length)
-  const isWide = layout.visibleCount > 1
+  const hasSeveralInView = layout.visibleCount > 1
+  const isWide = hasSeveralInView || props.isWindowShort
   const columnsRef = useRef<ColumnsHandle>(null)
   const [firstVisibleIndex, setFirstVisibleIndex] = useState(0)
   const findColumnIndex = (threadId: string): number =>
@@ -54,13 +57,13 @@ export function CompareAnswers(props: CompareAnswersProps): ReactElement {
       <View style={[styles.top, isOverview ? styles.overviewTop : isWide && styles.wideTop]}>
         {prompt && !isPromptHidden && (
           <View style={isWide && !isOverview && styles.widePrompt}>
-            <PinnedPrompt key={prompt.id} prompt={prompt} />
+            <PinnedPrompt key={prompt.id} prompt={prompt} isCompact={props.isWindowShort} />
           </View>
         )}
         {!isOverview && (
           <ProviderTabBar
             replies={latestExchanges.map((exchange) => exchange.reply)}
-            selectedThreadId={isWide ? undefined : threads[firstVisibleIndex]?.id}
+            selectedThreadId={hasSeveralInView ? undefined : threads[firstVisibleIndex]?.id}
             onSelect={(threadId) => columnsRef.current?.scrollToColumn(findColumnIndex(threadId))}
             style={isWide && { width: threads.length * WIDE_TAB_WIDTH }}
           />

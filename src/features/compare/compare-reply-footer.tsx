@@ -11,7 +11,7 @@ import { TextButton } from '@/components/ui/text-button'
 import type { Turn } from '@/domain/conversation'
 import { useActionRunner } from '@/hooks/use-action-runner'
 import { togglePreferredReply } from '@/services/conversations'
-import { spacing } from '@/theme/tokens'
+import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens'
 
 import { useSynthesisAction } from './use-synthesis-action'
 
@@ -61,7 +61,7 @@ export function CompareReplyFooter({ exchange, isLatest }: ReplyFooterProps): Re
 
 const styles = StyleSheet.create({
   row: { alignItems: 'center', flexDirection: 'row', gap: spacing.md },
-  summary: { marginBottom: spacing.xs },
+  summary: { marginBottom: spacing.xs, minHeight: MIN_TOUCH_SIZE },
   figures: { flex: 1 },
   synthesis: { alignSelf: 'flex-start', marginBottom: spacing.sm },
 })

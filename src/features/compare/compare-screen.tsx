@@ -88,6 +88,7 @@ function Comparison({
       <CompareAnswers
         detail={detail}
         isOverview={isOverview}
+        isWindowShort={isShort}
         isPromptHidden={isKeyboardVisible}
         onShowColumns={() => setOverviewRevealId(null)}
       />

@@ -30,7 +30,11 @@ interface CompareWelcomeProps {
 function RecipientRow({ model, onPress }: { model: ModelRef; onPress(): void }): ReactElement {
   const modelName = useModelName(model)
   return (
-    <Touchable aria-label={`Model: ${modelName}`} onPress={onPress} style={styles.row}>
+    <Touchable
+      aria-label={`Model: ${modelName}, ${PROVIDER_NAMES[model.providerId]}`}
+      onPress={onPress}
+      style={styles.row}
+    >
       <ProviderLogo providerId={model.providerId} />
       <AppText font="medium" style={styles.modelName}>
         {modelName}

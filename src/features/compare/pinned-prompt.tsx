@@ -8,15 +8,21 @@ import type { Message } from '@/domain/message'
 import { truncateText } from '@/domain/title'
 import { spacing } from '@/theme/tokens'
 
-const COLLAPSED = { lineCount: 3, length: 600 }
-const EXPANDED = { lineCount: undefined, length: 20_000 }
+const COLLAPSED_LENGTH = 600
+const EXPANDED_LENGTH = 20_000
 const MAX_HEIGHT_RATIO = 0.3
 
-export function PinnedPrompt({ prompt }: { prompt: Message }): ReactElement {
+interface PinnedPromptProps {
+  prompt: Message
+  /** Clamps to two lines instead of three. */
+  isCompact: boolean
+}
+
+export function PinnedPrompt({ prompt, isCompact }: PinnedPromptProps): ReactElement {
   const { height } = useWindowDimensions()
   const [isExpanded, setIsExpanded] = useState(false)
-  const { lineCount, length } = isExpanded ? EXPANDED : COLLAPSED
-  const visibleText = truncateText(prompt.text, length)
+  const collapsedLineCount = isCompact ? 2 : 3
+  const visibleText = truncateText(prompt.text, isExpanded ? EXPANDED_LENGTH : COLLAPSED_LENGTH)
   return (
     <ScrollView
       alwaysBounceVertical={false}
@@ -29,7 +35,7 @@ export function PinnedPrompt({ prompt }: { prompt: Message }): ReactElement {
           hitSlop={spacing.md}
           onPress={() => setIsExpanded(!isExpanded)}
         >
-          <AppText font="medium" numberOfLines={lineCount}>
+          <AppText font="medium" numberOfLines={isExpanded ? undefined : collapsedLineCount}>
             {visibleText === prompt.text ? visibleText : `${visibleText}…`}
           </AppText>
         </Touchable>

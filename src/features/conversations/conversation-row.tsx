@@ -40,14 +40,14 @@ export function ConversationRow({
   const snippet = messageMatch?.snippet
   const timeText = formatUpdateTime(updatedAt, today)
   const costText = formatCost(totalCost)
+  // The name starts with the visible text in its order, so that voice control can address the row.
   const labelParts = [
     title,
+    isReplying ? 'Streaming' : timeText,
     snippet && snippet.prefix + snippet.match + snippet.suffix,
     MODE_LABELS[mode],
-    ...providerIds.map((providerId) => PROVIDER_NAMES[providerId]),
-    timeText,
-    isReplying && 'Streaming',
     totalCost.costNanoUsd === null ? 'Cost unknown' : costText,
+    ...providerIds.map((providerId) => PROVIDER_NAMES[providerId]),
   ]
 
   function openConversation(): void {

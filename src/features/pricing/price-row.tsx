@@ -68,11 +68,14 @@ export function PriceRow({ model, price, onPress }: PriceRowProps): ReactElement
   const source = describeSource(model, price)
   const input = price ? formatPrice(price.inputPerMTok) : '—'
   const output = price ? formatPrice(price.outputPerMTok) : '—'
-  const figures = price ? [`${input} input`, `${output} output`] : []
   const isEdited = price?.source === 'user'
   return (
     <Touchable
-      aria-label={[model.displayName, ...figures, source].join(', ')}
+      aria-label={[
+        model.displayName,
+        source,
+        ...(price ? [input, `${output}, input and output`] : []),
+      ].join(', ')}
       accessibilityHint="Edits the price"
       onPress={onPress}
       style={[styles.line, styles.row, { borderTopColor: colors.separator }]}

@@ -72,7 +72,10 @@ export function AboutScreen(): ReactElement {
   return (
     <Screen surface="background">
       <StackHeader title="About" />
-      <ScrollView contentContainerStyle={[styles.content, { paddingBottom: bottom + spacing.xl }]}>
+      <ScrollView
+        tabIndex={0}
+        contentContainerStyle={[styles.content, { paddingBottom: bottom + spacing.xl }]}
+      >
         <View style={styles.identity}>
           <AppMark size={64} />
           <AppText variant="heading" style={styles.name}>

@@ -69,7 +69,7 @@ export function QuoteCard({ quote, onShowPassage }: QuoteCardProps): ReactElemen
   }
   return (
     <Touchable
-      aria-label={`Show “${text}”. ${statusText}`}
+      aria-label={`“${text}” ${statusText}. Show`}
       onPress={() => onShowPassage(source, text)}
       style={cardStyle}
     >
