@@ -49,7 +49,7 @@ test("the app contacts no host but the five providers'", async ({ page, baseURL 
   await clickButton(page, 'Synthesise')
   await getButton(page, 'Export PDF').waitFor()
   await Promise.all([page.waitForEvent('download'), clickButton(page, 'Export PDF')])
-  await clickButton(page, 'Close')
+  await clickButton(page, 'Close synthesis')
   await clickButton(page, 'Back')
   await openTab(page, 'Usage')
   await openTab(page, 'Settings')

@@ -84,23 +84,23 @@ beforeAll(async () => {
 
   const thrownErrors = await runEveryFlow(services, device, server)
 
-  const serialize = (value: unknown) =>
+  const serializeValue = (value: unknown) =>
     inspect(value, { depth: null, maxArrayLength: null, maxStringLength: null })
   traces = {
-    rows: serialize(await dumpDatabase(device)),
-    settings: serialize(device.settingsItems),
-    files: serialize([...device.files].map(([path, content]) => [path, content.toString()])),
-    logs: serialize(consoleSpies.map((spy) => spy.mock.calls)),
-    errors: serialize(thrownErrors),
-    queries: serialize(
+    rows: serializeValue(await dumpDatabase(device)),
+    settings: serializeValue(device.settingsItems),
+    files: serializeValue([...device.files].map(([path, content]) => [path, content.toString()])),
+    logs: serializeValue(consoleSpies.map((spy) => spy.mock.calls)),
+    errors: serializeValue(thrownErrors),
+    queries: serializeValue(
       services.queryClient
         .getQueryCache()
         .getAll()
         .map((query) => query.state),
     ),
-    urls: serialize(server.requests.map((request) => request.path)),
-    bodies: serialize(server.requests.map((request) => request.body)),
-    exports: serialize(device.sharedItems),
+    urls: serializeValue(server.requests.map((request) => request.path)),
+    bodies: serializeValue(server.requests.map((request) => request.body)),
+    exports: serializeValue(device.sharedItems),
   }
 })
 

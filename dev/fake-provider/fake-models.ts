@@ -1,5 +1,6 @@
 import type { ModelInfo } from '@/domain/model'
 import type { ProviderId } from '@/domain/provider'
+import { createModelInfo } from '@/providers/models/model-list'
 
 type FakeModel = Pick<ModelInfo, 'modelId' | 'displayName'> & Partial<ModelInfo>
 
@@ -57,16 +58,13 @@ const FAKE_MODELS: Record<ProviderId, FakeModel[]> = {
 }
 
 export function listFakeModels(providerId: ProviderId): ModelInfo[] {
-  return FAKE_MODELS[providerId].map((model) => ({
-    providerId,
-    supportsImagesIn: true,
-    supportsImagesOut: false,
-    supportsPdfIn: true,
-    isImageOnly: false,
-    jsonMode: 'schema',
-    reasoningMode: 'none',
-    maxOutputTokens: null,
-    listedPrice: null,
-    ...model,
-  }))
+  return FAKE_MODELS[providerId].map((model) =>
+    createModelInfo({
+      providerId,
+      supportsImagesIn: true,
+      supportsPdfIn: true,
+      jsonMode: 'schema',
+      ...model,
+    }),
+  )
 }

@@ -37,7 +37,8 @@ defineScreenshots('home', async (page, captureScreen) => {
   await clickButton(page, 'Clear search')
 
   await swipeRowLeft(page, /moons of Jupiter/)
-  await captureScreen('home-swipe')
+  // The swipe moves part of the row's text off screen, so the rest is no longer a run of its name.
+  await captureScreen('home-swipe', 'label-content-name-mismatch')
   await clickButton(page, 'Delete')
   await captureScreen('home-delete')
 })

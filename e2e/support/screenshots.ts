@@ -11,7 +11,7 @@ export const VIEWPORTS = {
 /** Longer than a sheet's animation. */
 const SETTLE_MS = 600
 
-type CaptureScreen = (name: string) => Promise<void>
+type CaptureScreen = (name: string, inapplicableRuleId?: string) => Promise<void>
 
 /**
  * Runs `scenario` at each size, light and dark. `captureScreen(name)` writes
@@ -28,9 +28,10 @@ export function defineScreenshots(
       test(`${title}: ${variant}`, async ({ page }) => {
         await page.setViewportSize(viewport)
         await page.emulateMedia({ colorScheme })
-        await scenario(page, async (name) => {
+        await scenario(page, async (name, inapplicableRuleId) => {
           await page.waitForTimeout(SETTLE_MS)
-          if (test.info().project.name === 'accessibility') await scanAccessibility(page, name)
+          if (test.info().project.name === 'accessibility')
+            await scanAccessibility(page, name, inapplicableRuleId)
           else await page.screenshot({ path: `screenshots/${variant}/${name}.png` })
         })
       })

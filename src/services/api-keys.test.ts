@@ -126,8 +126,8 @@ describe('a launch', () => {
   })
 
   test('after the first keeps the keys', async () => {
-    const { device, terminate } = await startServices()
-    await terminate()
+    const { device, terminateApp } = await startServices()
+    await terminateApp()
 
     const { services } = await startServices({ device, keys: {} })
 
@@ -135,8 +135,8 @@ describe('a launch', () => {
   })
 
   test('unconfigures a provider whose key is missing', async () => {
-    const { device, terminate } = await startServices()
-    await terminate()
+    const { device, terminateApp } = await startServices()
+    await terminateApp()
     device.keychainItems.delete(KEYCHAIN_NAME)
 
     const { services } = await startServices({ device, keys: {} })
@@ -147,8 +147,8 @@ describe('a launch', () => {
 
 describe('a locked keychain', () => {
   test('unconfigures no provider at launch', async () => {
-    const { device, terminate } = await startServices()
-    await terminate()
+    const { device, terminateApp } = await startServices()
+    await terminateApp()
     jest.spyOn(device.dependencies.keychain, 'getItem').mockRejectedValue(new Error('locked'))
 
     const { services } = await startServices({ device, keys: {} })

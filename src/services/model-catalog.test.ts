@@ -52,8 +52,8 @@ describe('the 24-hour rule', () => {
   })
 
   test('refreshes a stale cache at launch', async () => {
-    const { device, terminate, listModels } = await startCatalog()
-    await terminate()
+    const { device, terminateApp, listModels } = await startCatalog()
+    await terminateApp()
     await advanceHours(25)
 
     await startServices({ device, keys: {}, now: new Date() })

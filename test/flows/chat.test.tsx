@@ -218,9 +218,9 @@ describe('an unsent draft', () => {
   })
 
   test('survives a restart', async () => {
-    const { device, terminate } = await leaveDraft()
+    const { device, terminateApp } = await leaveDraft()
     screen.unmount()
-    await terminate()
+    await terminateApp()
 
     const { services } = await launchServices(device)
     await renderRoutes(async () => services)

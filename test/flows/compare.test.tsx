@@ -59,10 +59,10 @@ test('acceptance 5: an invalid key fails its column and the other completes', as
 })
 
 test('a comparison is still there after a restart', async () => {
-  const { device, terminate } = await renderFinishedComparison()
+  const { device, terminateApp } = await renderFinishedComparison()
   await advanceTime(REPLY_DURATION_MS)
   screen.unmount()
-  await terminate()
+  await terminateApp()
 
   const { services } = await launchServices(device)
   await renderRoutes(async () => services)

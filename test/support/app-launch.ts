@@ -4,7 +4,7 @@ import { stopTasks } from '@/services/tasks'
 
 import type { TestDevice } from './test-device'
 
-/** Starts the services on `device`. `terminate` ends them as the system would: with no last write. */
+/** Starts the services on `device`. `terminateApp` ends them as the system would: with no last write. */
 export async function launchServices(device: TestDevice) {
   const connection = await device.dependencies.openSqlConnection()
   let isTerminated = false
@@ -22,12 +22,12 @@ export async function launchServices(device: TestDevice) {
     openSqlConnection: async () => revocableConnection,
   })
 
-  async function terminate() {
+  async function terminateApp() {
     isTerminated = true
     device.clearListeners()
     await stopTasks(services, () => true)
     // SQLite discards the open transaction of a process that dies. Usually none is open.
     await connection.execute('ROLLBACK').catch(() => undefined)
   }
-  return { services, terminate, isTerminated: () => isTerminated }
+  return { services, terminateApp, isTerminated: () => isTerminated }
 }

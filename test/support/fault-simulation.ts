@@ -88,7 +88,7 @@ export async function createFaultSimulation() {
   }
 
   async function restartApp() {
-    await launch.terminate()
+    await launch.terminateApp()
     const checkpoints = await readCheckpoints(device)
     launch = await launchServices(device)
     violations.push(...(await findLostCheckpoints(device, checkpoints)))
@@ -127,7 +127,7 @@ export async function createFaultSimulation() {
     device.setForeground(true)
     await jest.advanceTimersByTimeAsync(61_000)
     violations.push(...(await findStorageViolations(device)))
-    await launch.terminate()
+    await launch.terminateApp()
     return violations
   }
 

@@ -15,7 +15,7 @@ export async function startTestGeneration(
 ) {
   const { createChatProvider, getStream } = createManualStreams()
   const device = createTestDevice({ createChatProvider })
-  const { services, terminate } = await startServices({ device })
+  const { services, terminateApp } = await startServices({ device })
   const conversationId = await sendPrompt(services, prompt, { mode })
   const readDetail = async () => (await loadConversation(services, conversationId))!
   const readReply = async () => (await readReplies(services, conversationId))[0]!
@@ -48,7 +48,7 @@ export async function startTestGeneration(
     },
     /** Kills the app, launches it again and returns the first column's reply. */
     async restartAndReadReply() {
-      await terminate()
+      await terminateApp()
       const launch = await launchServices(device)
       return (await readReplies(launch.services, conversationId))[0]
     },

@@ -20,7 +20,7 @@ interface ZoomableImageProps {
   aspectRatio: number
 }
 
-function clamp(value: number, min: number, max: number): number {
+function clampValue(value: number, min: number, max: number): number {
   'worklet'
   return Math.min(max, Math.max(min, value))
 }
@@ -29,7 +29,7 @@ function clamp(value: number, min: number, max: number): number {
 function clampOffset(offset: number, imageLength: number, viewportLength: number): number {
   'worklet'
   const maxOffset = Math.max(0, imageLength - viewportLength) / 2
-  return clamp(offset, -maxOffset, maxOffset)
+  return clampValue(offset, -maxOffset, maxOffset)
 }
 
 /** Fits the image to its parent. A pinch or a double tap zooms, and a drag pans. */
@@ -68,7 +68,7 @@ export function ZoomableImage({ ref, uri, label, aspectRatio }: ZoomableImagePro
 
   const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
     'worklet'
-    const nextScale = clamp(scale.get() * scaleChange, 1, MAX_SCALE)
+    const nextScale = clampValue(scale.get() * scaleChange, 1, MAX_SCALE)
     const offsets = calculateOffsets(nextScale, focalX, focalY)
     offsetX.set(offsets.x)
     offsetY.set(offsets.y)

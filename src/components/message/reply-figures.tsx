@@ -8,7 +8,7 @@ import type { Message } from '@/domain/message'
 import { formatElapsedTime, listTokenTexts } from '@/domain/number-format'
 import { useReplyState } from '@/hooks/use-live-reply'
 import { useModelName } from '@/hooks/use-models'
-import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens'
+import { MIN_TOUCH_SIZE, spacing, typography } from '@/theme/tokens'
 
 import { ReplyDetailSheet } from './reply-detail-sheet'
 
@@ -67,9 +67,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignContent: 'center',
+
     columnGap: spacing.md,
-    minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: (MIN_TOUCH_SIZE - typography.figure.lineHeight) / 2,
   },
   tokens: { flexGrow: 1 },
 })

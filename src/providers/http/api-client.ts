@@ -37,16 +37,19 @@ export interface ApiClient {
   ): AsyncIterable<StreamEvent[]>
 }
 
-/** Returns a signal that aborts with `parentSignal` or on `release`, whichever is first. */
-function linkSignal(parentSignal: AbortSignal): { signal: AbortSignal; release: () => void } {
+/** Returns a signal that aborts with `parentSignal` or on `releaseRequest`, whichever is first. */
+function linkSignal(parentSignal: AbortSignal): {
+  signal: AbortSignal
+  releaseRequest: () => void
+} {
   const controller = new AbortController()
-  function release(): void {
-    parentSignal.removeEventListener('abort', release)
+  function releaseRequest(): void {
+    parentSignal.removeEventListener('abort', releaseRequest)
     controller.abort()
   }
-  parentSignal.addEventListener('abort', release)
-  if (parentSignal.aborted) release()
-  return { signal: controller.signal, release }
+  parentSignal.addEventListener('abort', releaseRequest)
+  if (parentSignal.aborted) releaseRequest()
+  return { signal: controller.signal, releaseRequest }
 }
 
 export function createApiClient({ baseUrl, headers, apiKey, fetch }: ApiClientOptions): ApiClient {
@@ -84,19 +87,19 @@ export function createApiClient({ baseUrl, headers, apiKey, fetch }: ApiClientOp
 
   return {
     async requestJson(request, schema) {
-      const { signal, release } = linkSignal(request.signal)
+      const { signal, releaseRequest } = linkSignal(request.signal)
       try {
         const response = await sendRequest({ ...request, signal })
         return parseWireData(schema, parseJson(await readBodyText(response)))
       } catch (error) {
         throw normalizeError(error, request.signal)
       } finally {
-        release()
+        releaseRequest()
       }
     },
 
     async *streamEvents(request, createDecoder) {
-      const { signal, release } = linkSignal(request.signal)
+      const { signal, releaseRequest } = linkSignal(request.signal)
       const eventStream = new EventStream(createDecoder)
       try {
         const reader = getBodyReader(await sendRequest({ ...request, signal }))
@@ -112,7 +115,7 @@ export function createApiClient({ baseUrl, headers, apiKey, fetch }: ApiClientOp
         throw normalizeError(error, request.signal)
       } finally {
         // On iOS, cancelling the reader leaves the request running; only an abort ends it.
-        release()
+        releaseRequest()
       }
     },
   }

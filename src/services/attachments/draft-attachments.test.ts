@@ -125,10 +125,10 @@ test('names a full disk as the cause and leaves no partial file', async () => {
 })
 
 test('keeps an attachment across a restart', async () => {
-  const { attachTestFiles, device, terminate, conversationId } = await startDraft()
+  const { attachTestFiles, device, terminateApp, conversationId } = await startDraft()
   await attachTestFiles(createPdf())
 
-  await terminate()
+  await terminateApp()
   const { services } = await launchServices(device)
 
   expect(services.drafts.getState()[conversationId]?.attachments).toHaveLength(1)

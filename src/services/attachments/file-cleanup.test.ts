@@ -7,8 +7,8 @@ import { deleteOrphanFiles } from './file-cleanup'
 
 const CONTENT = Buffer.from('content')
 
-async function restartAndCleanUp({ device, terminate }: Awaited<ReturnType<typeof startDraft>>) {
-  await terminate()
+async function restartAndCleanUp({ device, terminateApp }: Awaited<ReturnType<typeof startDraft>>) {
+  await terminateApp()
   const { services } = await launchServices(device)
   await advanceUntilSettled(deleteOrphanFiles(services))
 }

@@ -186,9 +186,9 @@ describe("a user's price", () => {
   })
 
   test('survives a restart', async () => {
-    const { services, device, terminate } = await startPricing()
+    const { services, device, terminateApp } = await startPricing()
     await saveUserPrice(services, TIERED_MODEL, USER_PRICE)
-    await terminate()
+    await terminateApp()
 
     const prices = await loadPriceList((await launchServices(device)).services)
 

@@ -29,7 +29,7 @@ function getRequestText({ messages }: ChatRequest) {
 async function startComparison(answers = ['The sky is teal.', 'The sky is ochre.']) {
   const { createChatProvider, getStream } = createManualStreams()
   const device = createTestDevice({ createChatProvider })
-  const { services, terminate } = await startServices({ device })
+  const { services, terminateApp } = await startServices({ device })
   const conversationId = await sendPrompt(services, 'What colour is the sky?')
   for (const [index, providerId] of (['openai', 'anthropic'] as const).entries()) {
     const stream = await getStream(providerId)
@@ -46,7 +46,7 @@ async function startComparison(answers = ['The sky is teal.', 'The sky is ochre.
   return {
     device,
     services,
-    terminate,
+    terminateApp,
     turn,
     startSynthesis,
     async completeSynthesis(consensus: string) {
@@ -242,10 +242,10 @@ describe('the result', () => {
   })
 
   test('is still on turn 1 after turn 2 and a restart', async () => {
-    const { device, services, terminate, turn, completeSynthesis } = await startComparison()
+    const { device, services, terminateApp, turn, completeSynthesis } = await startComparison()
     await completeSynthesis('First')
     await sendPrompt(services, 'And at night?', { conversationId: turn.conversationId })
-    await terminate()
+    await terminateApp()
 
     const { services: restarted } = await launchServices(device)
 
@@ -256,11 +256,11 @@ describe('the result', () => {
 })
 
 test('a synthesis that the system ends midway keeps a record of its tokens', async () => {
-  const { device, startSynthesis, terminate } = await startComparison()
+  const { device, startSynthesis, terminateApp } = await startComparison()
   const stream = await startSynthesis()
   await stream.emitText('{"consensus": "- The sky')
 
-  await terminate()
+  await terminateApp()
 
   const kinds = await device.connection.query('SELECT kind FROM usage_records', [])
   expect(kinds).toContainEqual(['synthesis'])
