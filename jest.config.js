@@ -47,6 +47,8 @@ function createPhoneProject(platform, testMatch) {
 module.exports = {
   // The first route test compiles the whole app when the transform cache is empty.
   testTimeout: 120_000,
+  // A worker with a larger heap takes longer to exit than Jest allows, which prints a warning.
+  workerIdleMemoryLimit: '600MB',
   projects: [
     {
       ...sharedOptions,
